@@ -1,0 +1,2 @@
+title: { en: Pronouns, vi: Đại từ }
+subtopics: [personal-pronouns, reflexive-pronouns, indefinite-pronouns]

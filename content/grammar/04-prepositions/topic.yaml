@@ -1,0 +1,2 @@
+title: { en: Prepositions, vi: Giới từ }
+subtopics: [time-prepositions, place-prepositions, dependent-prepositions]

@@ -1,0 +1,2 @@
+title: { en: Comparison, vi: So sánh }
+subtopics: [comparatives, superlatives]

@@ -1,0 +1,2 @@
+title: { en: Participles, vi: Phân từ }
+subtopics: [participle-adjectives, reduced-clauses]

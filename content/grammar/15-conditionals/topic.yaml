@@ -1,0 +1,2 @@
+title: { en: Conditionals, vi: Câu điều kiện }
+subtopics: [real-conditionals, unreal-conditionals]

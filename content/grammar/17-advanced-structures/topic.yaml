@@ -1,0 +1,2 @@
+title: { en: Advanced Structures, vi: Cấu trúc nâng cao }
+subtopics: [subjunctive, causatives, inversion]

@@ -1,0 +1,1 @@
+export type ConversionTable = { listening: number[]; reading: number[] };
