@@ -10,7 +10,7 @@ function dictionaryEntries(word: string): string[][] {
 }
 
 /** One character a syllable, with `1` for the main stress. */
-export const rhythmOf = (phonemes: string[]) =>
+const rhythmOf = (phonemes: string[]) =>
   phonemes
     .filter(isVowel)
     .map((vowel) => (vowel.endsWith('1') ? '1' : '0'))
@@ -27,8 +27,20 @@ const consonantsOf = (phonemes: string[]) =>
     .replaceAll('n t s', 'n s')
     .replace(/\b(\w+)( \1\b)+/g, '$1');
 
+/** Without the weak syllables that speakers may drop, as in "hire", "beverage" and "convenient". */
+const clipped = (phonemes: string[]) =>
+  phonemes
+    .join(' ')
+    .replace(
+      /(?<=(ay|aw|oy|ey)\d) (ah0(?= [rl])|er0)|(?<=1.*) (ah0 r|er0|ah0 l|iy0|uw0)(?= [aeiou])/g,
+      '',
+    )
+    .split(' ');
+
 export function difference(written: string[], known: string[]) {
-  const [rhythm, knownRhythm] = [rhythmOf(written), rhythmOf(known)];
+  const sameLength = rhythmOf(written).length === rhythmOf(known).length;
+  const rhythm = rhythmOf(sameLength ? written : clipped(written));
+  const knownRhythm = rhythmOf(sameLength ? known : clipped(known));
   if (rhythm.length !== knownRhythm.length) return 'syllables';
   // A word inside a phrase may have no main stress, and the dictionary gives some words two.
   const comparable = rhythm.includes('1') && knownRhythm.includes('1');
@@ -37,7 +49,7 @@ export function difference(written: string[], known: string[]) {
 }
 
 /** Each word of a headword, with its IPA's phonemes and the dictionary entry nearest to them. */
-export function pronounce(headword: string, ipa: string) {
+export function pronounce(headword: string, ipa: string, say: Record<string, string> = {}) {
   const transcriptions = ipa.split(' ');
   const parts = headword.toLowerCase().split(/[ -]/);
   const pairs =
@@ -47,7 +59,9 @@ export function pronounce(headword: string, ipa: string) {
 
   return pairs.map(([word, transcription]) => {
     const written = ipaPhonemes(transcription);
-    const entries = dictionaryEntries(word);
+    const said = say[word];
+    // An editor's own phonemes overrule the dictionary, which has its errors.
+    const entries = said ? [said.split(/\s+/)] : dictionaryEntries(word);
     const shared = (entry: string[]) => entry.filter((phoneme, i) => phoneme === written[i]).length;
     const [match] = entries
       .filter((entry) => !difference(written, entry))
@@ -55,3 +69,8 @@ export function pronounce(headword: string, ipa: string) {
     return { word, written, entries, match };
   });
 }
+
+export const readingsOf = (word: string) =>
+  dictionaryEntries(word)
+    .map((entry) => entry.join(' '))
+    .join(' | ');

@@ -27,3 +27,8 @@ export const groupTexts = (group: QuestionGroup) => [
   ...group.transcript.map(({ text }) => text),
   ...group.passages.flatMap(passageTexts),
 ];
+
+/** A word as `say` names it. */
+export const SPOKEN_WORD = /\p{L}+(?:'\p{L}+)?/gu;
+
+export const spokenWords = (text: string): string[] => text.toLowerCase().match(SPOKEN_WORD) ?? [];
