@@ -29,7 +29,7 @@ groups:
             Vì nhiều hội viên bơi hằng ngày nên phòng tập mới thu xếp hồ bơi khác; đây là quan hệ nhân quả, dùng "Therefore" (vì vậy). "Otherwise" nghĩa là "nếu không thì". "In contrast" (trái lại) và "Similarly" (tương tự) dùng để so sánh, mà ở đây không có gì được so sánh.
       - id: p6-01-03
         options:
-          - Simply show your membership card at its front desk.
+          - Simply show your membership card at the hotel's front desk.
           - The new tiles will be a lighter shade of blue.
           - Our exercise classes are also very popular.
           - Hotel guests must leave their rooms by eleven o'clock.

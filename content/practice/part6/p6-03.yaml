@@ -93,7 +93,7 @@ groups:
       - id: p6-03-07
         options:
           - Our office is closed on national holidays.
-          - You can pause your deliveries at any time.
+          - You can pause your deliveries online at any time.
           - The harvest usually begins in October.
           - A travel mug makes an excellent gift.
         answer: B
@@ -105,12 +105,12 @@ groups:
           vi: >-
             "They will start again" (sẽ bắt đầu lại) nối tiếp ý tạm dừng giao hàng, "pause your deliveries". Khách không thể chọn ngày bắt đầu cho "national holidays". "The harvest" (vụ thu hoạch) và "a travel mug" (cốc du lịch) là số ít nên không thay bằng "They" được.
       - id: p6-03-08
-        options: [impose, forfeit, dispense, waive]
+        options: [impose, exceed, dispense, waive]
         answer: D
         skill: vocabulary
         difficulty: hard
         explanation:
           en: >-
-            To "waive" a fee is to agree not to charge it, which gives "a savings of $15". "Impose" means the opposite. "Forfeit" is to lose something as a penalty, and "dispense" without "with" means to hand out.
+            To "waive" a fee is to agree not to charge it, which gives "a savings of $15". "Impose" means the opposite. "Exceed" is to go above an amount, and "dispense" without "with" means to hand out.
           vi: >-
-            "Waive a fee" là miễn một khoản phí, nhờ vậy khách tiết kiệm $15. "Impose" (áp phí) mang nghĩa ngược lại. "Forfeit" là bị mất thứ gì do bị phạt, còn "dispense" khi không có "with" nghĩa là phân phát.
+            "Waive a fee" là miễn một khoản phí, nhờ vậy khách tiết kiệm $15. "Impose" (áp phí) mang nghĩa ngược lại. "Exceed" là vượt quá một mức nào đó, còn "dispense" khi không có "with" nghĩa là phân phát.

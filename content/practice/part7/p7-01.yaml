@@ -91,6 +91,8 @@ groups:
           | 120 minutes or more | 100% |
 
           Send your claim, with a picture of your ticket, within 28 days of travel. Compensation for tickets bought on our Web site is returned to the card used. For tickets bought at a station, it is issued as a voucher for future travel. No compensation is given for delays caused by track work announced in advance.
+
+          Most claims are answered within ten business days. If you traveled as part of a group, please note that each passenger must make a separate claim.
       - kind: email
         fields:
           From: Naomi Ishikawa
@@ -100,7 +102,7 @@ groups:
         text: |
           On Tuesday I took your 8:10 A.M. train from Hadley to Jasper Falls, where I was to lead a sales workshop. We left twenty minutes late because of a faulty door and then lost more time behind a freight train. Instead of arriving at 10:30, we pulled in at 11:15. Luckily, my session was not until the afternoon.
 
-          I have attached a picture of my $60 ticket, which I bought with my credit card at the counter in Hadley that morning.
+          I have attached a picture of my $60 ticket, which I bought with my credit card at the counter in Hadley that morning. Please let me know if you need anything else in order to process my claim. My trip home the next day was on time.
 
           I would add that the conductor, Mr. Horvat, could not have been more helpful. He walked through the train several times to keep us informed.
 
@@ -144,7 +146,7 @@ groups:
             Mức bồi thường tính theo giờ đến nơi: từ 10:30 đến 11:15 là trễ 45 phút, được 50% của $60, tức $30. $15 là tính nhầm theo 20 phút khởi hành muộn. Muốn được $45 phải trễ từ một tiếng, còn $60 phải trễ từ hai tiếng.
       - id: p7-01-09
         prompt: How will Ms. Ishikawa most likely be compensated?
-        options: [With credit toward another trip, With a payment to her credit card, With cash at a ticket counter, With a check sent to her employer]
+        options: [With credit toward a later train trip, With a payment to her credit card, With cash at a ticket counter, With a check sent to her employer]
         answer: A
         skill: cross-text
         difficulty: hard

@@ -125,7 +125,7 @@ groups:
             Bà Holloway viết thư để kể tiền ủng hộ đã giúp làm được gì, cụ thể là mua xe lạnh. Bà cảm ơn chứ không xin thêm, cũng không tuyển tài xế. Biên nhận để khai thuế chỉ được gửi kèm (enclosed), không phải đính chính.
       - id: p7-02-08
         prompt: What is suggested about Harvest Table Food Bank?
-        options: [It can now accept a wider range of goods., It was founded exactly five years ago., It serves a total of 200 families., It buys dairy products from local stores.]
+        options: [It is now able to accept a wider range of goods., It was founded exactly five years ago., It serves a total of 200 families., It buys dairy products from local stores.]
         answer: A
         skill: inference
         difficulty: hard

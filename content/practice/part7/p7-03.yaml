@@ -110,7 +110,7 @@ groups:
         text: |
           Because his flight has been rescheduled, Mr. Idowu cannot reach us before noon on Friday. He and Mr. Holm have agreed to trade time slots. All other details are the same. The programs have already been printed and will not show this change, so please make a note of it.
 
-          Badges can be collected in the lobby from 8:15 A.M. Remember to bring photo identification.
+          Badges can be collected in the lobby from 8:15 A.M. Remember to bring photo identification. The convention center's garage fills up early, so we suggest coming by bus or train if you can. We look forward to meeting you.
       - kind: review
         title: Attendee Feedback
         fields:
