@@ -89,8 +89,8 @@ groups:
       - woman2: Hi, this is Nina from the Golden Fig Cafe. I ordered two hundred menus from you yesterday. Have you started on them?
       - man2: They're next in line for the press. Is something wrong?
       - woman2: We've just decided to stay open until ten on weekends, and the back page still says nine.
-      - man2: That's easy to fix. But any change means you have to approve a new sample. If I hear back from you by noon, you'll still have them on Wednesday. Otherwise it'll be Friday, since our press is being serviced on Thursday.
-      - woman2: I'm at a food show, and I won't be able to look at anything until this evening. But that's fine. We don't need them until Saturday.
+      - man2: That's easy to fix, but you'll have to approve a new sample. If I hear back from you by noon, you'll still have them on Wednesday. Otherwise it'll be Friday, since our press is being serviced on Thursday.
+      - woman2: I'm at a food show, and I won't be able to look at anything until this evening. That's fine. We don't need them until Saturday.
     questions:
       - id: p3-02-07
         prompt: Where does the man most likely work?

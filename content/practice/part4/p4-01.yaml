@@ -82,7 +82,7 @@ groups:
     questions:
       - id: p4-01-07
         prompt: What is the speaker mainly discussing?
-        options: [A cut in the travel budget, A new way to claim expenses, A plan to replace staff phones, A change in sales targets]
+        options: [A cut in the travel budget, A new way to claim expenses, A plan to replace phones, A change in sales targets]
         answer: B
         skill: gist
         difficulty: medium

@@ -79,6 +79,7 @@ groups:
             Thị trưởng sẽ đến phòng thu để "answer questions" (trả lời câu hỏi), tức một cuộc phỏng vấn. Chủ đề là sân vận động chứ không phải tỉ số; bản tin thời tiết và bài hát không được giới thiệu.
   - script:
       - man: Okay, everyone, a few things before we open for dinner. Our fish supplier's truck broke down, so there's no salmon tonight. When you take orders, please suggest the roast chicken instead. Also, a party of thirty from Garland Insurance is coming at seven to honor a manager who's ending her career after thirty-five years. They'll be in the upstairs room. I know some of you are worried about looking after a group that size on top of your usual tables. Well, they've all chosen the buffet. Just keep their water glasses full, and the kitchen will do the rest.
+    say: { buffet: b ah0 f ey1 }
     questions:
       - id: p4-02-07
         prompt: Who most likely are the listeners?
