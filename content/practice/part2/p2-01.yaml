@@ -3,7 +3,7 @@ questions:
     script:
       - woman: Where do we keep the extra printer paper?
     speaker: man
-    options: [About fifty copies., In the cabinet by the door., I saw it in the newspaper.]
+    options: [About fifty copies., In the cabinet by the door., I saw it in today's newspaper.]
     answer: B
     skill: direct-reply
     difficulty: easy
@@ -102,7 +102,7 @@ questions:
     script:
       - woman: Why did we stop buying from Dalton Packaging?
     speaker: man2
-    options: [Because the bus stop has moved., Have you seen their latest prices?, I'll stop by with the package.]
+    options: [Because the bus stop was moved last month., Have you seen their latest prices?, I'll stop by with the package.]
     answer: B
     skill: indirect-reply
     difficulty: hard

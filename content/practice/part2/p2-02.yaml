@@ -25,7 +25,7 @@ questions:
     script:
       - woman2: Is Mr. Evans in his office this afternoon?
     speaker: man
-    options: [Some office supplies., His assistant would know., 'No, it isn''t even.']
+    options: [We need some more office supplies., His assistant would know., 'No, it isn''t even.']
     answer: B
     skill: indirect-reply
     difficulty: medium
@@ -58,7 +58,7 @@ questions:
     script:
       - man: The budget report is due tomorrow, isn't it?
     speaker: woman
-    options: [A local news reporter., 'No, we have until Monday.', 'Yes, I usually do.']
+    options: [A reporter from the local newspaper., 'No, we have until Monday.', 'Yes, I usually do.']
     answer: B
     skill: direct-reply
     difficulty: medium
@@ -69,7 +69,7 @@ questions:
     script:
       - woman2: Which of these suitcases is yours?
     speaker: man2
-    options: [It suits you well., 'Yes, just in case.', The one with the red tag.]
+    options: [I think it suits you very well., 'Yes, just in case.', The one with the red tag.]
     answer: C
     skill: direct-reply
     difficulty: easy

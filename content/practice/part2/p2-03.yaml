@@ -14,7 +14,7 @@ questions:
     script:
       - man2: Do you have this jacket in a larger size?
     speaker: woman
-    options: [It was a big surprise., 'Yes, on the rack behind you.', Jack sent it yesterday.]
+    options: [It was a big surprise to all of us., 'Yes, on the rack behind you.', Jack sent it yesterday.]
     answer: B
     skill: direct-reply
     difficulty: easy
@@ -47,7 +47,7 @@ questions:
     script:
       - woman2: Shouldn't we print more brochures for the trade show?
     speaker: man2
-    options: [We brought half of them back last time., 'No, he didn''t show me.', I traded mine for a newer printer.]
+    options: [We brought half of them back last time., 'No, he didn''t show me.', I traded mine for a newer printer last year.]
     answer: A
     skill: indirect-reply
     difficulty: hard
@@ -58,13 +58,13 @@ questions:
     script:
       - man2: Are you driving to the conference or taking the train?
     speaker: woman2
-    options: [It starts on the ninth., 'Yes, I''m taking notes.', Emma's giving me a ride.]
+    options: [It starts on the ninth., 'Yes, I''m taking notes for the team.', Emma's giving me a ride.]
     answer: C
     skill: direct-reply
     difficulty: medium
     explanation:
       en: '"Emma''s giving me a ride" names a third way of getting there. "On the ninth" answers "When", and "taking notes" repeats "taking" without saying how she will travel.'
-      vi: '"Emma''s giving me a ride" (Emma cho tôi đi nhờ xe) nêu phương án thứ ba. "On the ninth" trả lời câu hỏi thời gian, còn "taking notes" (ghi chép) chỉ lặp từ "taking".'
+      vi: '"Emma''s giving me a ride" (Emma cho tôi đi nhờ xe) nêu một cách đi khác, không tự lái cũng không đi tàu. "On the ninth" trả lời câu hỏi thời gian, còn "taking notes" (ghi chép) chỉ lặp từ "taking".'
   - id: p2-03-07
     script:
       - woman: When did you join the marketing team?

@@ -14,7 +14,7 @@ questions:
     script:
       - woman2: Would you like something to drink while you wait?
     speaker: man
-    options: ['Some water would be nice, thanks.', It weighs two kilos., 'Yes, he''s a waiter.']
+    options: ['Some water would be nice, thanks.', It weighs a little more than two kilos., 'Yes, he''s a waiter.']
     answer: A
     skill: direct-reply
     difficulty: easy
@@ -80,7 +80,7 @@ questions:
     script:
       - woman: Our online sales went up again last month.
     speaker: man
-    options: [Those new ads must be working., The line starts over there., 'No, I went up by elevator.']
+    options: [Those new ads must be working., The line starts over there by the door., 'No, I went up by elevator.']
     answer: A
     skill: direct-reply
     difficulty: medium

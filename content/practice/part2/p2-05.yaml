@@ -36,7 +36,7 @@ questions:
     script:
       - man: Did you enjoy your vacation in Italy?
     speaker: woman
-    options: [It's a convenient location., He joined in July., 'Yes, we had a wonderful time.']
+    options: [It's a convenient location., He joined the company last July., 'Yes, we had a wonderful time.']
     answer: C
     skill: direct-reply
     difficulty: easy
@@ -47,7 +47,7 @@ questions:
     script:
       - woman: Please remember to turn off the heaters when you leave.
     speaker: man2
-    options: ['Don''t worry, I won''t forget.', Turn left at the corner., 'Yes, I''m a member.']
+    options: ['Don''t worry, I won''t forget.', Turn left at the next traffic light., 'Yes, I''m a member.']
     answer: A
     skill: direct-reply
     difficulty: medium

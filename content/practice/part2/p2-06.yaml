@@ -25,7 +25,7 @@ questions:
     script:
       - man2: Are you going to apply for the manager's position?
     speaker: woman
-    options: [Apply two coats and let it dry., 'Yes, he managed it well.', They want ten years of experience.]
+    options: [Apply two coats and let it dry overnight., 'Yes, he managed it well.', They want ten years of experience.]
     answer: C
     skill: indirect-reply
     difficulty: hard
@@ -47,7 +47,7 @@ questions:
     script:
       - man: Don't we need a signature on this invoice?
     speaker: woman
-    options: [She has a lovely voice., Not for such a small amount., A sign in the window.]
+    options: [She has a lovely voice., Not for such a small amount., There's a sign in the front window.]
     answer: B
     skill: direct-reply
     difficulty: medium
@@ -56,7 +56,7 @@ questions:
       vi: '"Not for such a small amount" nghĩa là số tiền nhỏ thế này thì không cần ký. "Voice" chỉ lặp âm "invoice", còn "a sign" là tấm biển chứ không phải chữ ký.'
   - id: p2-06-06
     script:
-      - woman: How long will it take to translate the manual?
+      - woman: How soon could you have this manual translated?
     speaker: man
     options: [Into French and Korean., It's an annual event., How many pages is it?]
     answer: C
@@ -80,7 +80,7 @@ questions:
     script:
       - man2: Where can I buy a ticket for the ferry?
     speaker: woman2
-    options: [Every forty minutes., 'Yes, it''s very quick.', From the machine near the gate.]
+    options: [Every forty minutes in the summer., 'Yes, it''s very quick.', From the machine near the gate.]
     answer: C
     skill: direct-reply
     difficulty: easy

@@ -36,7 +36,7 @@ questions:
     script:
       - man: Didn't Elena give a great speech this morning?
     speaker: woman2
-    options: ['Yes, I''ll give it to her.', 'No, the beach was too crowded.', I was stuck on a call the whole time.]
+    options: ['Yes, I''ll give it to her.', 'No, the beach was too crowded this morning.', I was stuck on a call the whole time.]
     answer: C
     skill: indirect-reply
     difficulty: hard
@@ -58,7 +58,7 @@ questions:
     script:
       - man2: Would you rather sit indoors or on the patio?
     speaker: woman
-    options: [Both doors are open., Isn't it supposed to rain?, It was rather salty.]
+    options: [Both doors are open right now., Isn't it supposed to rain?, It was rather salty.]
     answer: B
     skill: indirect-reply
     difficulty: medium
@@ -69,7 +69,7 @@ questions:
     script:
       - man: Is there a bank near this office?
     speaker: woman
-    options: [A savings account., 'Yes, just around the corner.', Leave that page blank.]
+    options: [I'd like to open a savings account., 'Yes, just around the corner.', Leave that page blank.]
     answer: B
     skill: direct-reply
     difficulty: easy
@@ -103,7 +103,7 @@ questions:
     script:
       - woman2: We're almost out of coffee filters.
     speaker: man
-    options: ['Milk and sugar, please.', I've filled it out., I'll pick some up at lunchtime.]
+    options: ['Milk and sugar, please.', I've already filled it out and signed it., I'll pick some up at lunchtime.]
     answer: C
     skill: direct-reply
     difficulty: medium

@@ -58,7 +58,7 @@ questions:
     script:
       - woman2: Have you finished writing the newsletter?
     speaker: man
-    options: ['Yes, I just sent it to the editor.', He's riding his bicycle., On the evening news.]
+    options: ['Yes, I just sent it to the editor.', He's riding his bicycle to work today., On the evening news.]
     answer: A
     skill: direct-reply
     difficulty: easy
@@ -89,9 +89,9 @@ questions:
       vi: '"Either is fine" nghĩa là lúc nào trong hai lúc đó cũng được. "A sandwich" nói về món ăn trưa, còn "on schedule" (đúng lịch) chỉ lặp từ "schedule".'
   - id: p2-08-09
     script:
-      - man: Aren't you taking Friday off?
+      - man: Aren't you taking this Friday off?
     speaker: woman
-    options: [The plane takes off soon., It's twenty percent off., 'That''s next week, not this one.']
+    options: [The plane takes off in twenty minutes., It's twenty percent off., 'That''s next week, not this one.']
     answer: C
     skill: direct-reply
     difficulty: medium

@@ -47,7 +47,7 @@ questions:
     script:
       - woman: Wouldn't it be cheaper to ship the samples by sea?
     speaker: man
-    options: ['Yes, I''ve seen a few examples.', The buyer needs them by Monday., A room by the sea costs more.]
+    options: ['Yes, I''ve seen a few examples.', The buyer needs them by Monday., A room by the sea costs a lot more.]
     answer: B
     skill: indirect-reply
     difficulty: hard
@@ -69,7 +69,7 @@ questions:
     script:
       - woman2: The elevator will be out of service all afternoon.
     speaker: man2
-    options: [The service was excellent., I guess we'll be taking the stairs., 'No, she went out before noon.']
+    options: [The service was excellent at that hotel., I guess we'll be taking the stairs., 'No, she went out before noon.']
     answer: B
     skill: direct-reply
     difficulty: medium

@@ -58,7 +58,7 @@ questions:
     script:
       - woman: Who's giving the factory tour this afternoon?
     speaker: man2
-    options: [A group of tourists took it., Didn't you hear it was called off?, It was quite satisfactory.]
+    options: [A group of tourists took it yesterday., Didn't you hear it was called off?, It was quite satisfactory.]
     answer: B
     skill: indirect-reply
     difficulty: hard
@@ -91,7 +91,7 @@ questions:
     script:
       - man2: I doubt we'll finish the proposal by five o'clock.
     speaker: woman2
-    options: [I'm glad it was finished on time., I don't have any plans this evening., He proposed buying five of them.]
+    options: [I'm so glad that it was finished on time., I don't have any plans this evening., He proposed buying five of them.]
     answer: B
     skill: indirect-reply
     difficulty: hard
