@@ -78,15 +78,15 @@ questions:
       vi: 'Ngân sách "hardly anything left" (gần cạn) nên họ phải tự thiết kế. "A little higher" là lời chỉ chỗ treo áp phích và nghe giống "hiring". "He resigned" (anh ta đã nghỉ việc) chỉ nhại "designing" và không chọn bên nào.'
   - id: p2-06-08
     script:
-      - man2: Where can I buy a ticket for the ferry?
+      - man2: Where do visitors get their parking tokens?
     speaker: woman2
     options: [Every forty minutes in the summer., 'Yes, it''s very quick.', From the machine near the gate.]
     answer: C
     skill: direct-reply
     difficulty: easy
     explanation:
-      en: '"The machine near the gate" is where tickets are sold. "Every forty minutes" answers "How often", and a "Where" question cannot take "Yes".'
-      vi: '"The machine near the gate" (máy bán vé gần cổng) là nơi mua vé phà. "Every forty minutes" chỉ tần suất, và câu hỏi "Where" không trả lời bằng "Yes".'
+      en: '"The machine near the gate" is where the tokens come from. "Every forty minutes" answers "How often", and a "Where" question cannot take "Yes".'
+      vi: '"The machine near the gate" (chiếc máy gần cổng) là nơi khách lấy thẻ gửi xe. "Every forty minutes" chỉ tần suất, và câu hỏi "Where" không trả lời bằng "Yes".'
   - id: p2-06-09
     script:
       - woman: I hear the deal with Denton Steel fell through.

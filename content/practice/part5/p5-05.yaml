@@ -27,7 +27,7 @@ questions:
       en: 'Only "notify" fits the pattern "verb + person + of something". With "announce", "mention" and "report", the news is the object and the person follows "to".'
       vi: 'Chỉ "notify" có cấu trúc "notify someone of something" (báo cho ai về việc gì). "Announce", "mention" và "report" lấy thông tin làm tân ngữ, còn người nghe đứng sau "to".'
   - id: p5-05-04
-    prompt: All food vendors at the festival must comply ____ the city's health regulations.
+    prompt: Dunhaven Toys redesigned its labels last spring in order to comply ____ a new law on product warnings.
     options: [with, to, by, for]
     answer: A
     skill: dependent-prepositions
