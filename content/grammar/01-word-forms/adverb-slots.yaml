@@ -103,14 +103,14 @@ practice:
         Chỗ trống bổ nghĩa cho phân từ "priced" nên cần trạng từ: "reasonably priced" (có giá phải chăng). Tính từ "reasonable" không bổ nghĩa cho phân từ, còn danh từ "reason" và "reasoning" không ghép được với "priced".
   - id: adverb-slots-p06
     prompt: The guided tour of the chocolate factory lasts ____ ninety minutes and ends at the gift shop.
-    options: [rough, roughness, roughly, rougher]
+    options: [approximate, approximates, approximately, approximated]
     answer: C
     difficulty: medium
     explanation:
       en: >-
-        A number is modified by an adverb: "roughly ninety minutes" means about ninety. The adjectives "rough" and "rougher" and the noun "roughness" cannot modify "ninety".
+        A number is modified by an adverb: "approximately ninety minutes" means about ninety. The adjective "approximate" and the verb forms "approximates" and "approximated" cannot modify "ninety".
       vi: >-
-        Bổ nghĩa cho con số là trạng từ: "roughly ninety minutes" (khoảng 90 phút). Tính từ "rough", "rougher" và danh từ "roughness" không bổ nghĩa cho "ninety" được.
+        Bổ nghĩa cho con số là trạng từ: "approximately ninety minutes" (khoảng 90 phút). Tính từ "approximate" và hai dạng động từ "approximates", "approximated" không bổ nghĩa cho "ninety" được.
   - id: adverb-slots-p07
     prompt: You can extend the life of your coffee machine by ____ cleaning its filter and water tank.
     options: [regularly, regularity, regulate, regulation]

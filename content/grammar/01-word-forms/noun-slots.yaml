@@ -52,15 +52,15 @@ theory:
         Động từ thêm "-al" thường thành danh từ: "arrive" thành "arrival" (sự đến nơi). "Financial", "optional" và "global" là tính từ, tạo từ các danh từ "finance", "option" và "globe".
 practice:
   - id: noun-slots-p01
-    prompt: The ____ of the new air conditioners will take about three working days.
-    options: [install, installed, installation, installs]
+    prompt: The ____ of the old air conditioners will take about three working days.
+    options: [replace, replaced, replacement, replaces]
     answer: C
     difficulty: easy
     explanation:
       en: >-
-        Between "The" and "of", the subject needs a noun: "installation". "Install", "installs" and "installed" are verb forms and cannot be the subject.
+        Between "The" and "of", the subject needs a noun: "replacement". "Replace", "replaces" and "replaced" are verb forms and cannot be the subject.
       vi: >-
-        Giữa "The" và "of" cần một danh từ làm chủ ngữ: "installation" (việc lắp đặt). "Install", "installs" và "installed" đều là động từ nên không đứng ở đây được.
+        Giữa "The" và "of" cần một danh từ làm chủ ngữ: "replacement" (việc thay mới). "Replace", "replaces" và "replaced" đều là động từ nên không đứng ở đây được.
   - id: noun-slots-p02
     prompt: Ms. Okada thanked the sales team for their ____ during the busy holiday season.
     options: [flexibility, flexible, flexibly, flexed]

@@ -123,14 +123,14 @@ practice:
         "Belong" (thuộc về) chỉ trạng thái nên dù có "now" vẫn chia hiện tại đơn: "belongs". Động từ này không có dạng tiếp diễn "is belonging" hay bị động "is belonged", còn "belong" không hợp với "lot" số ít.
   - id: present-tenses-p08
     prompt: Visitors should use the side entrance today, as workers ____ the lobby floor at the moment.
-    options: [replace, were replacing, are replacing, had replaced]
+    options: [replace, replaced, are replacing, had replaced]
     answer: C
     difficulty: medium
     explanation:
       en: >-
-        "Today" and "at the moment" show work in progress: "are replacing". "Replace" would be a habit, and "were replacing" and "had replaced" belong to the past.
+        "Today" and "at the moment" show work in progress: "are replacing". "Replace" would be a habit, and "replaced" and "had replaced" belong to the past.
       vi: >-
-        "Today" và "at the moment" (lúc này) cho thấy việc đang diễn ra: "are replacing". "Replace" chỉ thói quen, còn "were replacing" và "had replaced" thuộc về quá khứ.
+        "Today" và "at the moment" (lúc này) cho thấy việc đang diễn ra: "are replacing". "Replace" chỉ thói quen, còn "replaced" và "had replaced" thuộc về quá khứ.
   - id: present-tenses-p09
     prompt: Ticket holders will be notified by text message the moment the revised concert schedule ____ available.
     options: [will become, becomes, became, becoming]
