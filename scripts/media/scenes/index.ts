@@ -1,0 +1,2 @@
+export { sceneSvg } from './render';
+export { sceneSchema, type Scene } from './schema';
