@@ -1,0 +1,20 @@
+/** Cuts a text into pieces, marking those that lie within any of the quotes. */
+export function splitOnQuotes(text: string, quotes: readonly string[]) {
+  const ranges = quotes
+    .map((quote) => ({ start: text.indexOf(quote), length: quote.length }))
+    .filter(({ start }) => start >= 0)
+    .sort((a, b) => a.start - b.start);
+  const pieces: { text: string; marked: boolean }[] = [];
+  let position = 0;
+  const cutAt = (end: number, marked: boolean) => {
+    if (end <= position) return;
+    pieces.push({ text: text.slice(position, end), marked });
+    position = end;
+  };
+  for (const { start, length } of ranges) {
+    cutAt(start, false);
+    cutAt(start + length, true);
+  }
+  cutAt(text.length, false);
+  return pieces;
+}
