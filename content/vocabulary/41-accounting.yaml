@@ -4,7 +4,7 @@ words:
     pos: noun
     ipa: ˈɔːdɪt
     meaning: { en: an official check of a company's financial records, vi: cuộc kiểm toán }
-    picture: [ detective, ledger, magnifying-glass-tilted-left ]
+    picture: [detective, ledger, magnifying-glass-tilted-left]
     usage:
       en: Experts "conduct" or "perform" an audit, and the company being checked "undergoes" one. It is also a verb, as in "audit the accounts".
       vi: Bên kiểm tra thì "conduct/perform an audit", còn công ty được kiểm tra thì "undergo an audit". Từ này cũng là động từ, như "audit the accounts" (kiểm toán sổ sách).
@@ -23,12 +23,12 @@ words:
         translation: Một cuộc kiểm toán nội bộ cho thấy có vài biên lai bị thiếu.
     gap:
       sentence: During the annual ____, independent accountants check every payment in our books.
-      distractors: [ audition, audience, auditorium ]
+      distractors: [audition, audience, auditorium]
   - word: revenue
     pos: noun
     ipa: ˈrevənuː
     meaning: { en: all the money a business takes in from sales, vi: doanh thu }
-    picture: [ inbox-tray, dollar-banknote, department-store ]
+    picture: [inbox-tray, dollar-banknote, department-store]
     usage:
       en: A business "generates revenue". Revenue is counted before any costs are taken away, so a company can have high revenue and still make no "profit".
       vi: Cụm hay gặp là "generate revenue" (tạo ra doanh thu). "Revenue" là tiền thu về khi chưa trừ chi phí, nên doanh thu cao chưa chắc đã có "profit" (lãi).
@@ -47,12 +47,12 @@ words:
         translation: Các lớp dạy nấu ăn mang lại cho nhà hàng một nguồn doanh thu mới.
     gap:
       sentence: Ticket sales generated $80,000 in ____ for the theater last month.
-      distractors: [ venue, review, revision ]
+      distractors: [venue, review, revision]
   - word: profit
     pos: noun
     ipa: ˈprɑːfɪt
     meaning: { en: the money left after all costs are paid, vi: lợi nhuận }
-    picture: [ money-bag, plus, smiling-face-with-sunglasses ]
+    picture: [money-bag, plus, smiling-face-with-sunglasses]
     usage:
       en: 'Say "make a profit on" a product, never "do a profit". The opposite is a "loss": goods are sold "at a profit" or "at a loss".'
       vi: 'Nói "make a profit on" (có lãi từ), không nói "do a profit". Trái nghĩa là "loss": "sell at a profit" là bán có lãi, "sell at a loss" là bán lỗ.'
@@ -76,12 +76,12 @@ words:
         translation: Biên lợi nhuận của bánh mì tươi khá thấp.
     gap:
       sentence: We buy each lamp for $20 and sell it for $35, making a ____ of $15.
-      distractors: [ loss, profile, fare ]
+      distractors: [loss, profile, fare]
   - word: tax
     pos: noun
     ipa: tæks
     meaning: { en: money that people and businesses must pay to the government, vi: thuế }
-    picture: [ classical-building, receipt, coin ]
+    picture: [classical-building, receipt, coin]
     usage:
       en: You pay tax "on" income or goods. On an invoice, check whether a price is "before tax" or "including tax", since questions often ask for the final amount.
       vi: Nói "pay tax on" + thu nhập hoặc hàng hóa. Khi đọc hóa đơn, bạn hãy để ý giá là "before tax" (chưa thuế) hay "including tax" (đã gồm thuế), vì đề hay hỏi số tiền cuối cùng.
@@ -105,12 +105,12 @@ words:
         translation: Hãy nhớ nộp tờ khai thuế chậm nhất vào tháng Tư.
     gap:
       sentence: The government will collect a ten percent ____ on all sugary drinks.
-      distractors: [ task, tag, wage ]
+      distractors: [task, tag, wage]
   - word: calculate
     pos: verb
     ipa: ˈkælkjəleɪt
     meaning: { en: to find an amount by using math, vi: tính toán }
-    picture: [ abacus, divide, heavy-equals-sign ]
+    picture: [abacus, divide, heavy-equals-sign]
     usage:
       en: It takes an amount ("calculate the total") or a question clause ("calculate how much we need"). Notices often use the passive, as in "Fees are calculated by weight".
       vi: Theo sau là một khoản cần tính ("calculate the total") hoặc mệnh đề ("calculate how much we need"). Thông báo hay dùng bị động, như "Fees are calculated by weight" (phí tính theo cân nặng).
@@ -134,12 +134,12 @@ words:
         translation: Tính tiền làm thêm giờ bằng tay thì rất dễ sai.
     gap:
       sentence: To ____ your weekly pay, multiply your hours by your hourly rate.
-      distractors: [ circulate, cultivate, celebrate ]
+      distractors: [circulate, cultivate, celebrate]
   - word: accurate
     pos: adjective
     ipa: ˈækjərət
     meaning: { en: correct in every detail, vi: chính xác }
-    picture: [ bullseye, input-numbers, check-mark ]
+    picture: [bullseye, input-numbers, check-mark]
     usage:
       en: 'It describes information and measurements, as in "accurate records". Part 5 often contrasts it with the adverb: "an accurate count" but "count accurately".'
       vi: 'Dùng cho thông tin, số đo, như "accurate records" (sổ sách chính xác). Part 5 hay bắt phân biệt với trạng từ: "an accurate count" nhưng "count accurately". Trọng âm rơi vào âm tiết đầu.'
@@ -163,12 +163,12 @@ words:
         translation: Hóa đơn được tính theo chỉ số công tơ không chính xác.
     gap:
       sentence: Ms. Okafor checked the totals twice and found no errors, so we know they are ____.
-      distractors: [ anxious, absent, accidental ]
+      distractors: [anxious, absent, accidental]
   - word: asset
     pos: noun
     ipa: ˈæset
     meaning: { en: something valuable that a company owns, vi: tài sản }
-    picture: [ office-building, delivery-truck, gem-stone ]
+    picture: [office-building, delivery-truck, gem-stone]
     usage:
       en: Buildings, vehicles and cash are all "assets". In a letter of recommendation, "an asset to the team" means a very useful person.
       vi: Nhà xưởng, xe cộ, tiền mặt đều là "assets". Trong thư giới thiệu, "an asset to the team" là lời khen một người rất có ích cho tập thể.
@@ -187,12 +187,12 @@ words:
         translation: Cô ấy có mười năm kinh nghiệm trong lĩnh vực quản lý tài sản.
     gap:
       sentence: To raise cash, the firm sold its largest ____, a piece of land near the port.
-      distractors: [ aspect, effort, attempt ]
+      distractors: [aspect, effort, attempt]
   - word: debt
     pos: noun
     ipa: det
     meaning: { en: money that has been borrowed and must be paid back, vi: khoản nợ }
-    picture: [ chains, credit-card, worried-face ]
+    picture: [chains, credit-card, worried-face]
     usage:
       en: The "b" is silent. A company can be "in debt", with no article, and later "pay off" its debts.
       vi: Chữ "b" là âm câm, nên bạn đọc là /det/. "Be in debt" (đang mắc nợ) không có mạo từ; "pay off a debt" là trả hết một khoản nợ.
@@ -211,12 +211,12 @@ words:
         translation: Khi chúng tôi mua lại, nhà máy đang nợ nần chồng chất.
     gap:
       sentence: After borrowing from three banks, the company is heavily in ____.
-      distractors: [ doubt, depth, stock ]
+      distractors: [doubt, depth, stock]
   - word: fiscal
     pos: adjective
     ipa: ˈfɪskəl
     meaning: { en: relating to the finances of a company or government, vi: "thuộc về tài chính, tài khóa" }
-    picture: [ spiral-calendar, ledger, heavy-dollar-sign ]
+    picture: [spiral-calendar, ledger, heavy-dollar-sign]
     usage:
       en: You will meet it most in "fiscal year" (FY), the twelve months that a budget covers. A fiscal year does not have to start in January.
       vi: Bạn sẽ gặp nhiều nhất trong cụm "fiscal year" (viết tắt FY), tức kỳ mười hai tháng dùng để lập ngân sách và báo cáo. Năm tài chính không nhất thiết bắt đầu từ tháng Một.
@@ -235,12 +235,12 @@ words:
         translation: Doanh số đạt mức cao nhất trong quý ba của năm tài chính.
     gap:
       sentence: Department heads must submit their budgets before the new ____ year begins on October 1.
-      distractors: [ fictional, fragile, fluent ]
+      distractors: [fictional, fragile, fluent]
   - word: overdue
     pos: adjective
     ipa: ˌoʊvərˈduː
     meaning: { en: not paid or done by the required date, vi: quá hạn }
-    picture: [ alarm-clock, receipt, double-exclamation-mark ]
+    picture: [alarm-clock, receipt, double-exclamation-mark]
     usage:
       en: The length of time comes first, as in "two weeks overdue". A bill is "due" on its payment date and "overdue" or "past due" after it.
       vi: Khoảng thời gian đứng trước từ này, như "two weeks overdue" (quá hạn hai tuần). "Due" là đến hạn; qua ngày đó mà chưa trả mới là "overdue" hay "past due".
@@ -259,12 +259,12 @@ words:
         translation: Chúng tôi nhận được thông báo quá hạn từ công ty điện lực.
     gap:
       sentence: This invoice should have been paid on May 1 and is now three weeks ____.
-      distractors: [ overall, overhead, overnight ]
+      distractors: [overall, overhead, overnight]
   - word: discrepancy
     pos: noun
     ipa: dɪˈskrepənsi
     meaning: { en: a difference between things that should match, vi: "sự chênh lệch, chỗ không khớp" }
-    picture: [ receipt, red-question-mark, ledger ]
+    picture: [receipt, red-question-mark, ledger]
     usage:
       en: Use "a discrepancy between A and B" or "a discrepancy in the records". In Part 7, the right answer often rewords it as "an error" or "the numbers do not match".
       vi: Dùng "a discrepancy between A and B" hoặc "a discrepancy in the records". Ở Part 7, đáp án thường diễn đạt lại thành "an error" hoặc "the numbers do not match".
@@ -283,12 +283,12 @@ words:
         translation: Chỉ một lỗi kiểm đếm đã gây ra chênh lệch hàng tồn kho.
     gap:
       sentence: The bank shows $4,500 but our books show $4,050, and nobody can explain the ____ between the two amounts.
-      distractors: [ discretion, directory, delivery ]
+      distractors: [discretion, directory, delivery]
   - word: owe
     pos: verb
     ipa: oʊ
     meaning: { en: to need to pay someone for something you have received, vi: "còn thiếu, phải trả (ai)" }
-    picture: [ palm-up-hand, dollar-banknote, grinning-face-with-sweat ]
+    picture: [palm-up-hand, dollar-banknote, grinning-face-with-sweat]
     usage:
       en: Say "owe someone money" or "owe money to someone". It sounds just like "oh"; do not confuse it with "own", which means to possess.
       vi: Nói "owe someone money" hoặc "owe money to someone" (nợ ai tiền). Từ này đọc giống hệt "oh"; đừng nhầm với "own" (sở hữu) có âm /n/ ở cuối.
@@ -307,4 +307,4 @@ words:
         translation: Lương được trả muộn do sự cố máy tính.
     gap:
       sentence: You have paid $300 of your $500 bill, so you still ____ us $200.
-      distractors: [ own, borrow, spend ]
+      distractors: [own, borrow, spend]

@@ -4,7 +4,7 @@ words:
     pos: verb
     ipa: riːˈsaɪkəl
     meaning: { en: to turn used things into new materials, vi: tái chế }
-    picture: [ recycling-symbol, newspaper, canned-food ]
+    picture: [recycling-symbol, newspaper, canned-food]
     usage:
       en: To "recycle" a bottle is to have it made into something new; to "reuse" it is to use it again as it is. Note "recycled paper" but "a recycling bin".
       vi: '"Recycle" là tái chế thành vật liệu mới, còn "reuse" là dùng lại chính món đồ đó. Lưu ý "recycled paper" (giấy đã được tái chế) nhưng "a recycling bin" (thùng đựng đồ tái chế).'
@@ -23,12 +23,12 @@ words:
         translation: Cả cốc lẫn nắp đều có thể tái chế.
     gap:
       sentence: When you ____ empty cans, the metal is melted and made into new products.
-      distractors: [ recite, recruit, rehearse ]
+      distractors: [recite, recruit, rehearse]
   - word: pollution
     pos: noun
     ipa: pəˈluːʃən
     meaning: { en: "the dirtying of air, water or land", vi: sự ô nhiễm }
-    picture: [ face-with-medical-mask, factory, fog ]
+    picture: [face-with-medical-mask, factory, fog]
     usage:
       en: 'It is uncountable, so use "much" or "less", never "many pollutions". The type comes first: "air pollution", "water pollution", "noise pollution".'
       vi: 'Đây là danh từ không đếm được nên đi với "much", "less"; không nói "many pollutions". Loại ô nhiễm đứng trước, ngược với tiếng Việt: "air pollution", "noise pollution".'
@@ -47,12 +47,12 @@ words:
         translation: Bụi mịn là chất gây ô nhiễm chính ở thành phố này.
     gap:
       sentence: Smoke from old factories is the leading cause of air ____ in the valley.
-      distractors: [ population, solution, promotion ]
+      distractors: [population, solution, promotion]
   - word: conserve
     pos: verb
     ipa: kənˈsɜːrv
     meaning: { en: to use as little of something as possible, vi: "tiết kiệm (điện, nước)" }
-    picture: [ potable-water, pinching-hand, light-bulb ]
+    picture: [potable-water, pinching-hand, light-bulb]
     usage:
       en: Its usual objects are "energy", "water" and "fuel", and it is a formal word for "save". Do not confuse the noun "conservation" with "conversation".
       vi: Thường đi với "energy", "water", "fuel" và trang trọng hơn "save". Đừng đọc nhầm danh từ "conservation" (sự tiết kiệm, bảo tồn) thành "conversation" (cuộc trò chuyện).
@@ -71,12 +71,12 @@ words:
         translation: Một nhà bảo tồn sẽ có buổi nói chuyện về rùa biển.
     gap:
       sentence: To ____ electricity and lower our bills, please turn off your monitor before leaving.
-      distractors: [ consume, converse, deserve ]
+      distractors: [consume, converse, deserve]
   - word: sustainable
     pos: adjective
     ipa: səˈsteɪnəbəl
     meaning: { en: able to continue without harming nature, vi: bền vững }
-    picture: [ infinity, seedling, globe-showing-asia-australia ]
+    picture: [infinity, seedling, globe-showing-asia-australia]
     usage:
       en: It describes methods and materials, as in "sustainable farming", and is often reworded as "environmentally friendly". A product that simply lasts long is "durable".
       vi: Dùng cho phương pháp, vật liệu, như "sustainable farming"; đáp án hay diễn đạt lại thành "environmentally friendly". Đồ vật "bền", lâu hỏng thì phải dùng "durable".
@@ -100,12 +100,12 @@ words:
         translation: Toàn bộ cà phê của chúng tôi được trồng theo hướng bền vững.
     gap:
       sentence: To protect the ocean for future generations, the restaurant buys only fish caught by ____ methods.
-      distractors: [ suspicious, wasteful, destructive ]
+      distractors: [suspicious, wasteful, destructive]
   - word: emission
     pos: noun
     ipa: ɪˈmɪʃən
     meaning: { en: gas that is sent out into the air, vi: "khí thải, sự phát thải" }
-    picture: [ articulated-lorry, dashing-away, cloud ]
+    picture: [articulated-lorry, dashing-away, cloud]
     usage:
       en: It is usually plural when it means the gases, as in "cut carbon emissions". The singular names the act ("the emission of smoke") or comes before another noun.
       vi: Khi chỉ khí thải, từ này thường ở số nhiều, như "cut carbon emissions". Dạng số ít chỉ việc phát thải ("the emission of smoke") hoặc đứng trước danh từ khác ("emission standards").
@@ -124,12 +124,12 @@ words:
         translation: Hãng hàng không đã cam kết cắt giảm lượng khí thải các-bon.
     gap:
       sentence: Filters on the factory's chimneys limit the ____ of harmful gases into the air.
-      distractors: [ omission, permission, commission ]
+      distractors: [omission, permission, commission]
   - word: dispose
     pos: verb
     ipa: dɪˈspoʊz
     meaning: { en: to get rid of something, vi: "vứt bỏ, thải bỏ" }
-    picture: [ litter-in-bin-sign, low-battery, gloves ]
+    picture: [litter-in-bin-sign, low-battery, gloves]
     usage:
       en: 'In this sense it always needs "of": "dispose of old paint". The "of" stays in the passive, as in "It must be disposed of safely".'
       vi: 'Với nghĩa vứt bỏ, bắt buộc có "of": "dispose of old paint". Sang câu bị động vẫn phải giữ "of", như "It must be disposed of safely".'
@@ -148,12 +148,12 @@ words:
         translation: Căng tin không còn cung cấp cốc hay ống hút dùng một lần nữa.
     gap:
       sentence: Restaurants must not ____ of cooking oil by pouring it down the sink.
-      distractors: [ discard, remove, throw ]
+      distractors: [discard, remove, throw]
   - word: waste
     pos: noun
     ipa: weɪst
     meaning: { en: unwanted material that is thrown away, vi: "rác thải, chất thải" }
-    picture: [ wastebasket, banana, takeout-box ]
+    picture: [wastebasket, banana, takeout-box]
     usage:
       en: Meaning trash, it is normally uncountable, as in "food waste". "A waste of time" or "of money", with "a", means a poor use of it.
       vi: Với nghĩa rác thải, từ này thường không đếm được, như "food waste". Khi có "a" trong "a waste of time/money", nó nghĩa là sự lãng phí.
@@ -172,12 +172,12 @@ words:
         translation: Thị trấn đã thuê một công ty tư nhân lo việc quản lý chất thải.
     gap:
       sentence: By selling soap without packaging, the store has cut the amount of plastic ____ it throws away.
-      distractors: [ waist, wealth, width ]
+      distractors: [waist, wealth, width]
   - word: solar
     pos: adjective
     ipa: ˈsoʊlər
     meaning: { en: using energy from the sun, vi: dùng năng lượng mặt trời }
-    picture: [ sun, high-voltage, house ]
+    picture: [sun, high-voltage, house]
     usage:
       en: It comes before a noun, as in "solar power" and "solar energy". For weather with a lot of sun, the word is "sunny".
       vi: Từ này đứng trước danh từ, như "solar power" (điện mặt trời). Để tả trời nắng, bạn dùng "sunny" chứ không dùng "solar".
@@ -196,12 +196,12 @@ words:
         translation: Cả khu nghỉ dưỡng hiện vận hành bằng điện mặt trời.
     gap:
       sentence: With 300 days of sunshine a year, the region is ideal for producing ____ energy.
-      distractors: [ polar, lunar, sole ]
+      distractors: [polar, lunar, sole]
   - word: resource
     pos: noun
     ipa: ˈriːsɔːrs
     meaning: { en: "a useful supply, such as water, wood or oil", vi: tài nguyên }
-    picture: [ wood, oil-drum, droplet ]
+    picture: [wood, oil-drum, droplet]
     usage:
       en: 'It is often plural and can also mean money or staff, as in "human resources". A "source" is different: it is the place that something comes from.'
       vi: Thường ở số nhiều và còn chỉ nguồn lực như tiền bạc, con người ("human resources"). Đừng nhầm với "source", là nơi bắt nguồn của một thứ gì đó.
@@ -220,12 +220,12 @@ words:
         translation: Một nhân viên tháo vát đã biến những thùng gỗ cũ thành kệ.
     gap:
       sentence: Wood is a renewable ____ as long as new trees are planted to replace those cut down.
-      distractors: [ resort, response, resident ]
+      distractors: [resort, response, resident]
   - word: habitat
     pos: noun
     ipa: ˈhæbətæt
     meaning: { en: the natural home of an animal or plant, vi: môi trường sống (của loài) }
-    picture: [ frog, lotus, nest-with-eggs ]
+    picture: [frog, lotus, nest-with-eggs]
     usage:
       en: It is used for animals and plants, often in "natural habitat". It looks like "habit", which is something a person does regularly.
       vi: Dùng cho động vật và thực vật, hay gặp trong cụm "natural habitat". Từ này trông giống "habit" (thói quen) nhưng nghĩa khác hẳn.
@@ -244,12 +244,12 @@ words:
         translation: Mất môi trường sống là mối đe dọa lớn nhất với những loài chim này.
     gap:
       sentence: The wetland provides an ideal ____ for the frogs, ducks and rare fish that live there.
-      distractors: [ habit, hobby, inhabitant ]
+      distractors: [habit, hobby, inhabitant]
   - word: preserve
     pos: verb
     ipa: prɪˈzɜːrv
     meaning: { en: to keep something safe from damage or change, vi: gìn giữ nguyên trạng }
-    picture: [ palms-up-together, national-park, evergreen-tree ]
+    picture: [palms-up-together, national-park, evergreen-tree]
     usage:
       en: You "preserve" a forest, an old building or food so that it stays as it is. You "conserve" energy by using less, and "reserve" a table or a room.
       vi: '"Preserve" là giữ nguyên trạng một khu rừng, tòa nhà cổ, hoặc bảo quản thực phẩm. Hãy phân biệt với "conserve" (dùng tiết kiệm) và "reserve" (đặt chỗ trước).'
@@ -268,12 +268,12 @@ words:
         translation: Muối là chất bảo quản duy nhất trong loại nước xốt này.
     gap:
       sentence: Residents want to ____ the old bridge exactly as it is so that their grandchildren can enjoy it.
-      distractors: [ prevent, predict, prescribe ]
+      distractors: [prevent, predict, prescribe]
   - word: landfill
     pos: noun
     ipa: ˈlændfɪl
     meaning: { en: a place where trash is buried, vi: bãi chôn lấp rác }
-    picture: [ hole, wastebasket, articulated-lorry ]
+    picture: [hole, wastebasket, articulated-lorry]
     usage:
       en: Trash is "sent to" a landfill or "ends up in" one. Advertisements for recycling services often promise to keep things "out of landfills".
       vi: Rác được "sent to a landfill" (đưa ra bãi chôn lấp) hoặc "end up in a landfill". Quảng cáo dịch vụ tái chế hay hứa "keep ... out of landfills", tức giúp đồ cũ không bị đem chôn.
@@ -292,4 +292,4 @@ words:
         translation: Nhà máy điện này biến khí bãi rác thành điện năng.
     gap:
       sentence: Any trash that cannot be recycled is buried in a ____ outside the city.
-      distractors: [ landlord, landmark, landline ]
+      distractors: [landlord, landmark, landline]

@@ -4,7 +4,7 @@ words:
     pos: verb
     ipa: ˈhɑːrvəst
     meaning: { en: "to gather ripe fruit, vegetables or grain", vi: thu hoạch }
-    picture: [ basket, grapes, woman-farmer ]
+    picture: [basket, grapes, woman-farmer]
     usage:
       en: The same form is a noun for the season or the amount gathered, as in "a good harvest". Menus often boast of "freshly harvested" vegetables.
       vi: Từ này cũng là danh từ chỉ vụ thu hoạch, như "a good harvest" (được mùa). Thực đơn hay quảng cáo rau "freshly harvested", tức vừa mới thu hoạch.
@@ -23,12 +23,12 @@ words:
         translation: Ba nông trại cạnh nhau dùng chung một máy gặt lúa.
     gap:
       sentence: The apples are now ripe, so we will ____ them this week and take them to market.
-      distractors: [ invest, hatch, harm ]
+      distractors: [invest, hatch, harm]
   - word: crop
     pos: noun
     ipa: krɑːp
     meaning: { en: a plant grown in large amounts for food or sale, vi: "cây trồng, hoa màu" }
-    picture: [ ear-of-corn, sheaf-of-rice, potato ]
+    picture: [ear-of-corn, sheaf-of-rice, potato]
     usage:
       en: Farmers "plant", "grow" and "harvest" crops. The word also means one season's total, as in "this year's apple crop".
       vi: Thường đi với "plant", "grow", "harvest". Từ này còn chỉ sản lượng của cả một vụ, như "this year's apple crop" (vụ táo năm nay).
@@ -47,12 +47,12 @@ words:
         translation: Luân canh giúp nông dân giữ cho đồng ruộng không bị bạc màu.
     gap:
       sentence: Corn is the only ____ that Mr. Alvarez grows on his farm.
-      distractors: [ crew, crate, cattle ]
+      distractors: [crew, crate, cattle]
   - word: drought
     pos: noun
     ipa: draʊt
     meaning: { en: a long period with little or no rain, vi: hạn hán }
-    picture: [ desert, wilted-flower, sun ]
+    picture: [desert, wilted-flower, sun]
     usage:
       en: It rhymes with "out", and the "gh" is silent. A bad one is a "severe drought" and a long one a "prolonged drought".
       vi: Từ này cùng vần với "out", chữ "gh" không đọc. Hạn nặng là "severe drought", hạn kéo dài là "prolonged drought".
@@ -71,12 +71,12 @@ words:
         translation: Chính phủ đã dành một khoản tiền để cứu trợ hạn hán.
     gap:
       sentence: No rain has fallen for five months, making this the worst ____ in decades.
-      distractors: [ draft, downpour, doubt ]
+      distractors: [draft, downpour, doubt]
   - word: temperature
     pos: noun
     ipa: ˈtemprətʃər
     meaning: { en: how hot or cold something is, vi: nhiệt độ }
-    picture: [ thermometer, sun, snowflake ]
+    picture: [thermometer, sun, snowflake]
     usage:
       en: Temperatures are "high" or "low", and they "rise" or "drop". Use "at", as in "at a low temperature". American forecasts use Fahrenheit, so seventy degrees is mild.
       vi: Nhiệt độ tăng là "rise", giảm là "drop"; giới từ đi kèm là "at", như "at a low temperature". Bản tin Mỹ dùng độ F, nên "seventy degrees" chỉ khoảng 21 độ C.
@@ -95,12 +95,12 @@ words:
         translation: Hoa được vận chuyển bằng xe tải có kiểm soát nhiệt độ.
     gap:
       sentence: Keep the ____ inside the greenhouse between 20 and 25 degrees Celsius.
-      distractors: [ temper, template, texture ]
+      distractors: [temper, template, texture]
   - word: humid
     pos: adjective
     ipa: ˈhjuːmɪd
     meaning: { en: having a lot of moisture in the air, vi: "ẩm, nồm ẩm (không khí)" }
-    picture: [ hot-face, sweat-droplets, palm-tree ]
+    picture: [hot-face, sweat-droplets, palm-tree]
     usage:
       en: It describes air and weather, often in "hot and humid". A towel or a wall that is a little wet is "damp", not "humid".
       vi: Dùng cho không khí và thời tiết, hay gặp trong cụm "hot and humid" (nóng ẩm). Khăn hay tường bị ẩm thì dùng "damp", không dùng "humid".
@@ -119,12 +119,12 @@ words:
         translation: Chúng tôi bật máy hút ẩm suốt mùa mưa.
     gap:
       sentence: The air is so ____ in July that wet clothes take days to dry.
-      distractors: [ humble, dry, hollow ]
+      distractors: [humble, dry, hollow]
   - word: inclement
     pos: adjective
     ipa: ɪnˈklemənt
     meaning: { en: "unpleasantly rainy, cold or stormy", vi: "xấu, có mưa gió (thời tiết)" }
-    picture: [ cloud-with-lightning-and-rain, wind-face, umbrella-with-rain-drops ]
+    picture: [cloud-with-lightning-and-rain, wind-face, umbrella-with-rain-drops]
     usage:
       en: This formal word nearly always goes with "weather". When a notice says "in case of inclement weather", the answer usually rewords it as "if it rains" or "bad weather".
       vi: Từ trang trọng này gần như luôn đi với "weather". Khi thông báo viết "in case of inclement weather", đáp án thường diễn đạt lại là "if it rains" hoặc "bad weather".
@@ -143,12 +143,12 @@ words:
         translation: Phà không hoạt động trong điều kiện thời tiết xấu.
     gap:
       sentence: In case of ____ weather, such as heavy rain or snow, the ceremony will be held indoors.
-      distractors: [ incomplete, inaccurate, indirect ]
+      distractors: [incomplete, inaccurate, indirect]
   - word: flood
     pos: noun
     ipa: flʌd
     meaning: { en: a large amount of water covering land that is usually dry, vi: "lũ lụt, trận lụt" }
-    picture: [ water-wave, houses, cloud-with-rain ]
+    picture: [water-wave, houses, cloud-with-rain]
     usage:
       en: It rhymes with "blood", not "food". It is also a verb, and an office that is "flooded with calls" is getting more than it can handle.
       vi: Từ này cùng vần với "blood", không đọc như "food". Nó cũng là động từ; "be flooded with calls" nghĩa là nhận được cuộc gọi tới tấp.
@@ -167,12 +167,12 @@ words:
         translation: Người lái xe nên tránh các tuyến phố bị ngập gần nhà ga.
     gap:
       sentence: The river rose overnight, and the ____ left Main Street under a meter of water.
-      distractors: [ drought, frost, flour ]
+      distractors: [drought, frost, flour]
   - word: agriculture
     pos: noun
     ipa: ˈæɡrɪkʌltʃər
     meaning: { en: the work and science of farming, vi: nông nghiệp }
-    picture: [ tractor, cow, sheaf-of-rice ]
+    picture: [tractor, cow, sheaf-of-rice]
     usage:
       en: It is uncountable and takes no article in "work in agriculture". If speakers mention seeds and tractors, this may be the answer to "What industry do they work in?"
       vi: Đây là danh từ không đếm được; nói "work in agriculture", không có mạo từ. Nếu người nói nhắc đến hạt giống, máy kéo thì đây có thể là đáp án cho câu hỏi họ làm trong ngành nào.
@@ -191,12 +191,12 @@ words:
         translation: Vùng châu thổ này có sản lượng nông nghiệp cao nhất cả nước.
     gap:
       sentence: Ms. Lindqvist studied ____ to learn better ways of growing wheat and raising cattle.
-      distractors: [ architecture, astronomy, advertising ]
+      distractors: [architecture, astronomy, advertising]
   - word: organic
     pos: adjective
     ipa: ɔːrˈɡænɪk
     meaning: { en: grown without artificial chemicals, vi: hữu cơ }
-    picture: [ leafy-green, lady-beetle, carrot ]
+    picture: [leafy-green, lady-beetle, carrot]
     usage:
       en: You will often hear "organic produce". There, "produce" is a noun meaning fruit and vegetables, stressed on the first syllable.
       vi: Bạn sẽ hay nghe cụm "organic produce" (nông sản hữu cơ). Ở đây "produce" là danh từ chỉ rau quả và nhấn vào âm tiết đầu.
@@ -215,12 +215,12 @@ words:
         translation: Toàn bộ sữa của trang trại này đều được chứng nhận hữu cơ.
     gap:
       sentence: Because the farm uses no chemical sprays or fertilizers, its berries can be labeled ____.
-      distractors: [ organized, optional, artificial ]
+      distractors: [organized, optional, artificial]
   - word: irrigate
     pos: verb
     ipa: ˈɪrəɡeɪt
     meaning: { en: to bring water to farmland through pipes or canals, vi: "tưới, dẫn nước vào ruộng" }
-    picture: [ shower, seedling, ear-of-corn ]
+    picture: [shower, seedling, ear-of-corn]
     usage:
       en: Farmers "irrigate" fields or crops on a large scale. For a plant in an office, as in many Part 1 pictures, the verb is "water".
       vi: '"Irrigate" là tưới trên quy mô lớn cho đồng ruộng bằng kênh mương, đường ống. Tưới một chậu cây như trong tranh Part 1 thì dùng động từ "water".'
@@ -239,12 +239,12 @@ words:
         translation: Hệ thống tưới tự động bật lúc rạng sáng.
     gap:
       sentence: A new canal will carry enough water to ____ 500 hectares of dry farmland.
-      distractors: [ irritate, imitate, illustrate ]
+      distractors: [irritate, imitate, illustrate]
   - word: soil
     pos: noun
     ipa: sɔɪl
     meaning: { en: "the top layer of earth, in which plants grow", vi: đất trồng }
-    picture: [ worm, seedling, brown-square ]
+    picture: [worm, seedling, brown-square]
     usage:
       en: '"Soil" is the material that plants grow in, "land" is an area that you can own, and "the ground" is the surface you walk on.'
       vi: Tiếng Việt đều gọi là "đất", nhưng "soil" là lớp đất để trồng cây, "land" là khu đất có thể mua bán, còn "the ground" là mặt đất.
@@ -263,12 +263,12 @@ words:
         translation: Trồng cây trên sườn đồi giúp chống xói mòn đất.
     gap:
       sentence: Dig a small hole, drop in the seed, and cover it with moist ____.
-      distractors: [ soap, steel, sail ]
+      distractors: [soap, steel, sail]
   - word: severe
     pos: adjective
     ipa: səˈvɪr
     meaning: { en: very serious or intense, vi: "dữ dội, nghiêm trọng" }
-    picture: [ tornado, warning, high-voltage ]
+    picture: [tornado, warning, high-voltage]
     usage:
       en: It is used for bad things, such as a "severe storm", "severe damage" or "severe delays". Stress the second syllable, and do not mistake it for "several".
       vi: Dùng cho những điều tiêu cực, như "severe storm", "severe damage", "severe delays". Trọng âm ở âm tiết thứ hai; đừng nhìn nhầm thành "several" (một vài).
@@ -287,4 +287,4 @@ words:
         translation: Mức độ nghiêm trọng của đợt sương giá khiến nhiều nhà vườn bất ngờ.
     gap:
       sentence: The typhoon caused such ____ damage that the port was closed for a month.
-      distractors: [ several, slight, sincere ]
+      distractors: [several, slight, sincere]

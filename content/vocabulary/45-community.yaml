@@ -4,7 +4,7 @@ words:
     pos: noun
     ipa: ˌvɑːlənˈtɪr
     meaning: { en: someone who chooses to work without pay, vi: tình nguyện viên }
-    picture: [ person-raising-hand, safety-vest, green-heart ]
+    picture: [person-raising-hand, safety-vest, green-heart]
     usage:
       en: The stress is on the last syllable. As a verb, "volunteer to do something" means to offer to do it, as in "She volunteered to drive".
       vi: Trọng âm rơi vào âm tiết cuối. Khi là động từ, "volunteer to do something" nghĩa là xung phong làm gì, như "She volunteered to drive".
@@ -23,12 +23,12 @@ words:
         translation: Vài người hàng xóm đã tự nguyện ở lại muộn để xếp ghế.
     gap:
       sentence: As a ____, Mr. Petrov receives no pay for the hours he works at the animal shelter.
-      distractors: [ voucher, vacancy, volume ]
+      distractors: [voucher, vacancy, volume]
   - word: donate
     pos: verb
     ipa: ˈdoʊneɪt
     meaning: { en: to give money or goods to help people in need, vi: "quyên tặng, hiến tặng" }
-    picture: [ package, teddy-bear, heart-hands ]
+    picture: [package, teddy-bear, heart-hands]
     usage:
       en: The pattern is "donate something to" a group, so say "donate books to the school", not "donate the school books". You can also "donate blood".
       vi: Cấu trúc là "donate something to" + nơi nhận, như "donate books to the school"; không đặt nơi nhận ngay sau động từ như với "give". "Donate blood" là hiến máu.
@@ -47,12 +47,12 @@ words:
         translation: Mỗi nhà hảo tâm sẽ nhận được một lá thư cảm ơn.
     gap:
       sentence: Instead of throwing away winter coats, please ____ them to families in need.
-      distractors: [ dominate, locate, decorate ]
+      distractors: [dominate, locate, decorate]
   - word: charity
     pos: noun
     ipa: ˈtʃerəti
     meaning: { en: an organization that helps people in need, vi: tổ chức từ thiện }
-    picture: [ heart-with-ribbon, bowl-with-spoon, palms-up-together ]
+    picture: [heart-with-ribbon, bowl-with-spoon, palms-up-together]
     usage:
       en: '"A charity" is one organization. Without an article, as in "The money goes to charity", it means such organizations in general.'
       vi: '"A charity" là một tổ chức từ thiện cụ thể. Khi không có mạo từ, như "The money goes to charity", từ này chỉ việc từ thiện nói chung.'
@@ -71,12 +71,12 @@ words:
         translation: Bức tranh của cô ấy đã được bán tại một buổi đấu giá từ thiện.
     gap:
       sentence: All the money raised by the race will go to a ____ that helps homeless children.
-      distractors: [ clarity, capacity, category ]
+      distractors: [clarity, capacity, category]
   - word: mayor
     pos: noun
     ipa: ˈmeɪər
     meaning: { en: the elected leader of a city or town, vi: thị trưởng }
-    picture: [ woman-office-worker, cityscape, military-medal ]
+    picture: [woman-office-worker, cityscape, military-medal]
     usage:
       en: Write "the mayor", but "Mayor Chen" with no article before a name. In local news reports, the mayor is often reworded as "a city official".
       vi: 'Viết "the mayor", nhưng khi đi với tên riêng thì bỏ mạo từ: "Mayor Chen". Trong câu hỏi về bản tin địa phương, đáp án hay gọi thị trưởng là "a city official" (quan chức thành phố).'
@@ -95,12 +95,12 @@ words:
         translation: Phó thị trưởng đã trả lời câu hỏi của các phóng viên sau buổi lễ.
     gap:
       sentence: Voters elected Ms. Adeyemi ____ of the city for a second four-year term.
-      distractors: [ major, tenant, merchant ]
+      distractors: [major, tenant, merchant]
   - word: council
     pos: noun
     ipa: ˈkaʊnsəl
     meaning: { en: a group elected to make decisions for a town, vi: hội đồng }
-    picture: [ busts-in-silhouette, classical-building, ballot-box-with-ballot ]
+    picture: [busts-in-silhouette, classical-building, ballot-box-with-ballot]
     usage:
       en: A "city council" meets, votes and approves plans; in American English it takes a singular verb. "Counsel" sounds the same but means advice.
       vi: '"City council" (hội đồng thành phố) là nơi họp, biểu quyết và duyệt các kế hoạch; trong tiếng Anh Mỹ nó đi với động từ số ít. "Counsel" đọc giống hệt nhưng nghĩa là lời khuyên.'
@@ -119,12 +119,12 @@ words:
         translation: Người dân có thể đến dự phiên họp hội đồng tối nay.
     gap:
       sentence: All nine members of the town ____ voted to repair the library roof.
-      distractors: [ counter, console, coupon ]
+      distractors: [counter, console, coupon]
   - word: contribute
     pos: verb
     ipa: kənˈtrɪbjuːt
     meaning: { en: to add your share to a common effort, vi: "đóng góp, góp phần" }
-    picture: [ puzzle-piece, open-hands, houses ]
+    picture: [puzzle-piece, open-hands, houses]
     usage:
       en: You contribute time, ideas or money "to" something. "Contribute to" also means to help cause, and a verb after this "to" takes -ing.
       vi: Dùng "contribute (time, ideas, money) to". "Contribute to" còn có nghĩa góp phần dẫn đến; "to" là giới từ nên nói "contribute to improving", không phải "to improve".
@@ -143,12 +143,12 @@ words:
         translation: Anh ấy là cộng tác viên thường xuyên của bản tin khu phố.
     gap:
       sentence: Each shop on the street agreed to ____ $200 toward the cost of the holiday lights.
-      distractors: [ contradict, construct, convince ]
+      distractors: [contradict, construct, convince]
   - word: local
     pos: adjective
     ipa: ˈloʊkəl
     meaning: { en: belonging to the area where you live, vi: ở địa phương }
-    picture: [ round-pushpin, houses, convenience-store ]
+    picture: [round-pushpin, houses, convenience-store]
     usage:
       en: It means nearby, as in "local businesses" and "local residents". On a flight, "local time" is the time at the place where you land.
       vi: Chỉ những gì thuộc khu vực đang nói tới, như "local businesses", "local residents". Trên máy bay, "local time" là giờ địa phương tại nơi hạ cánh.
@@ -167,12 +167,12 @@ words:
         translation: Quán mì này được người dân địa phương ưa chuộng.
     gap:
       sentence: We support ____ businesses by buying only from shops in our own town.
-      distractors: [ distant, overseas, vacant ]
+      distractors: [distant, overseas, vacant]
   - word: festival
     pos: noun
     ipa: ˈfestəvəl
     meaning: { en: "a public celebration with music, food or shows", vi: lễ hội }
-    picture: [ red-paper-lantern, fireworks, long-drum ]
+    picture: [red-paper-lantern, fireworks, long-drum]
     usage:
       en: A festival "is held" or "takes place"; never say "is taken place". The subject comes first, as in "a film festival" or "a food festival".
       vi: '"Lễ hội được tổ chức" là "is held" hoặc "takes place"; không nói "is taken place". Từ này cũng dịch là liên hoan, như "a film festival" (liên hoan phim).'
@@ -191,12 +191,12 @@ words:
         translation: Các hoạt động vui hội mở đầu bằng cuộc diễu hành lúc giữa trưa.
     gap:
       sentence: More than forty bands will perform at the three-day music ____ in Riverside Park.
-      distractors: [ instrument, interval, fixture ]
+      distractors: [instrument, interval, fixture]
   - word: nonprofit
     pos: adjective
     ipa: ˌnɑːnˈprɑːfɪt
     meaning: { en: run for a good cause rather than to make money, vi: phi lợi nhuận }
-    picture: [ reminder-ribbon, money-bag, prohibited ]
+    picture: [reminder-ribbon, money-bag, prohibited]
     usage:
       en: It usually comes before "organization" or "group", and "a nonprofit" alone is a noun. A business that tries to make money but fails is "unprofitable".
       vi: Thường đứng trước "organization" hoặc "group"; "a nonprofit" đứng một mình là danh từ. Doanh nghiệp làm ăn không có lãi thì là "unprofitable", không phải "nonprofit".
@@ -215,12 +215,12 @@ words:
         translation: Anh ấy rời ngành ngân hàng để làm việc trong khu vực phi lợi nhuận.
     gap:
       sentence: As a ____ organization, we have no owners to pay and spend every dollar on our reading programs.
-      distractors: [ nonstop, nonrefundable, nonverbal ]
+      distractors: [nonstop, nonrefundable, nonverbal]
   - word: municipal
     pos: adjective
     ipa: mjuːˈnɪsəpəl
     meaning: { en: run by or relating to a city government, vi: thuộc chính quyền thành phố }
-    picture: [ classical-building, cityscape, bus ]
+    picture: [classical-building, cityscape, bus]
     usage:
       en: It is a formal word for "city" before a noun, as in "municipal building" or "municipal parking lot". Stress the second syllable.
       vi: Đây là cách nói trang trọng thay cho "city" khi đứng trước danh từ, như "municipal parking lot" (bãi đỗ xe do thành phố quản lý). Trọng âm ở âm tiết thứ hai.
@@ -239,12 +239,12 @@ words:
         translation: Thuế nhà đất được dùng để chi trả cho các dịch vụ công như vệ sinh đường phố.
     gap:
       sentence: Unlike private pools, the ____ pool is owned and operated by the city.
-      distractors: [ mutual, multiple, manual ]
+      distractors: [mutual, multiple, manual]
   - word: generous
     pos: adjective
     ipa: ˈdʒenərəs
     meaning: { en: happy to give more than is expected, vi: "hào phóng, rộng rãi" }
-    picture: [ wrapped-gift, hugging-face, money-with-wings ]
+    picture: [wrapped-gift, hugging-face, money-with-wings]
     usage:
       en: It describes people and also what they give, as in "a generous gift" or "generous benefits". A person is generous "with" time or money.
       vi: Dùng cho cả người lẫn thứ được cho, như "a generous gift" hay "generous benefits" (phúc lợi hậu hĩnh). Nói "generous with" + thời gian hoặc tiền bạc.
@@ -263,12 +263,12 @@ words:
         translation: Nhờ lòng hảo tâm của quý vị, nhà tạm trú đã có mái mới.
     gap:
       sentence: It was very ____ of Mr. Rahman to give half his prize money to the children's hospital.
-      distractors: [ general, generic, numerous ]
+      distractors: [general, generic, numerous]
   - word: recreation
     pos: noun
     ipa: ˌrekriˈeɪʃən
     meaning: { en: activities done for fun in free time, vi: "hoạt động vui chơi, giải trí" }
-    picture: [ badminton, kite, person-biking ]
+    picture: [badminton, kite, person-biking]
     usage:
       en: It is usually uncountable and often comes before another noun, as in "recreation area". A city's "Parks and Recreation Department" runs its sports fields and classes.
       vi: Thường không đếm được và hay đứng trước danh từ khác, như "recreation area". "Parks and Recreation Department" là cơ quan quản lý công viên và hoạt động vui chơi của thành phố.
@@ -287,4 +287,4 @@ words:
         translation: Các lớp yoga được tổ chức tại trung tâm thể thao và giải trí.
     gap:
       sentence: Swimming and cycling are the most popular forms of weekend ____ among residents.
-      distractors: [ reception, recession, reduction ]
+      distractors: [reception, recession, reduction]

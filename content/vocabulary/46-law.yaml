@@ -4,7 +4,7 @@ words:
     pos: noun
     ipa: əˈtɜːrni
     meaning: { en: a person whose job is to advise and speak for others on the law, vi: luật sư }
-    picture: [ man-office-worker, balance-scale, briefcase ]
+    picture: [man-office-worker, balance-scale, briefcase]
     usage:
       en: This is a formal American word for "lawyer", and the exam often swaps one for the other. You "consult" or "hire" an attorney.
       vi: Đây là từ trang trọng của "lawyer" trong tiếng Anh Mỹ; đề thi hay dùng từ này trong bài và từ kia ở đáp án. Nói "consult an attorney" (hỏi ý kiến luật sư) hoặc "hire an attorney".
@@ -23,12 +23,12 @@ words:
         translation: Bạn cần có giấy ủy quyền mới ký thay bà ấy được.
     gap:
       sentence: The company hired an ____ to defend it in court.
-      distractors: [ architect, attendant, electrician ]
+      distractors: [architect, attendant, electrician]
   - word: regulation
     pos: noun
     ipa: ˌreɡjəˈleɪʃən
     meaning: { en: an official rule, vi: quy định }
-    picture: [ closed-book, classical-building, red-exclamation-mark ]
+    picture: [closed-book, classical-building, red-exclamation-mark]
     usage:
       en: It is often plural, as in "safety regulations". A new regulation "takes effect" on a date, and "under the regulations" means according to them.
       vi: Thường ở số nhiều, như "safety regulations". Quy định "có hiệu lực" là "take effect", còn "under the regulations" nghĩa là theo quy định.
@@ -47,12 +47,12 @@ words:
         translation: Loại thuốc này vẫn đang chờ cơ quan quản lý phê duyệt.
     gap:
       sentence: A government ____ requires every hotel room to have a smoke alarm.
-      distractors: [ reputation, relocation, reservation ]
+      distractors: [reputation, relocation, reservation]
   - word: comply
     pos: verb
     ipa: kəmˈplaɪ
     meaning: { en: to do what a rule requires, vi: tuân thủ }
-    picture: [ saluting-face, scroll, check-box-with-check ]
+    picture: [saluting-face, scroll, check-box-with-check]
     usage:
       en: 'It needs "with" before an object. Part 5 tests the prepositions of its synonyms too: "comply with", "adhere to", "abide by", but "follow" and "obey" with none.'
       vi: 'Phải có "with" trước tân ngữ. Part 5 hay kiểm tra giới từ của nhóm đồng nghĩa này: "comply with", "adhere to", "abide by"; riêng "follow" và "obey" không cần giới từ.'
@@ -71,12 +71,12 @@ words:
         translation: Trang web của chúng tôi tuân thủ đầy đủ luật về quyền riêng tư.
     gap:
       sentence: Factories that fail to ____ with the new safety law may be shut down.
-      distractors: [ obey, follow, adhere ]
+      distractors: [obey, follow, adhere]
   - word: legal
     pos: adjective
     ipa: ˈliːɡəl
     meaning: { en: "relating to the law, or allowed by it", vi: thuộc pháp lý; hợp pháp }
-    picture: [ balance-scale, books, check-mark-button ]
+    picture: [balance-scale, books, check-mark-button]
     usage:
       en: 'It has two senses: about the law ("legal advice", "the legal department") and allowed by law ("It is legal to park here"). Only the second has the opposite "illegal".'
       vi: 'Từ này có hai nghĩa: thuộc về pháp luật ("the legal department" là phòng pháp chế) và hợp pháp ("It is legal to park here"). Chỉ nghĩa thứ hai mới có từ trái nghĩa "illegal".'
@@ -95,12 +95,12 @@ words:
         translation: Sao chép và bán phần mềm này là trái pháp luật.
     gap:
       sentence: The firm's lawyers offer free ____ advice on contracts and tenants' rights.
-      distractors: [ legible, loyal, dental ]
+      distractors: [legible, loyal, dental]
   - word: violate
     pos: verb
     ipa: ˈvaɪəleɪt
     meaning: { en: to break a rule or an agreement, vi: vi phạm }
-    picture: [ no-entry, person-running, broken-chain ]
+    picture: [no-entry, person-running, broken-chain]
     usage:
       en: 'It is a formal word for "break" and takes a direct object: you violate "a law", "a policy" or "the terms" of a contract. It has nothing to do with being "violent".'
       vi: 'Trang trọng hơn "break" và đi thẳng với tân ngữ: "violate a law", "violate the terms" (vi phạm điều khoản). Đừng nhầm với tính từ "violent" (bạo lực).'
@@ -119,12 +119,12 @@ words:
         translation: Người vi phạm lần đầu sẽ chỉ bị cảnh cáo bằng văn bản.
     gap:
       sentence: Drivers who ____ the parking rules will be fined $75.
-      distractors: [ vacate, validate, vibrate ]
+      distractors: [vacate, validate, vibrate]
   - word: penalty
     pos: noun
     ipa: ˈpenəlti
     meaning: { en: a punishment for breaking a rule, vi: "hình phạt, tiền phạt" }
-    picture: [ police-officer, receipt, money-with-wings ]
+    picture: [police-officer, receipt, money-with-wings]
     usage:
       en: You "pay" or "face" a penalty "for" something, and an authority "imposes" one. "Cancel without penalty" means that canceling costs nothing.
       vi: Người vi phạm "pay/face a penalty for", còn cơ quan chức năng "impose a penalty" (xử phạt). "Cancel without penalty" nghĩa là được hủy mà không mất phí.
@@ -143,12 +143,12 @@ words:
         translation: Hành khách không có vé phải nộp phí phạt.
     gap:
       sentence: Anyone who files a tax return late must pay a ____ of $100.
-      distractors: [ pension, reward, salary ]
+      distractors: [pension, reward, salary]
   - word: lawsuit
     pos: noun
     ipa: ˈlɔːsuːt
     meaning: { en: a case that one side brings against another in court, vi: vụ kiện }
-    picture: [ judge, vs-button, page-with-curl ]
+    picture: [judge, vs-button, page-with-curl]
     usage:
       en: Say "file a lawsuit against" someone; the verb with the same meaning is "sue". To "settle" a lawsuit is to end it by agreement.
       vi: '"File a lawsuit against" là đệ đơn kiện ai; động từ cùng nghĩa là "sue". "Settle a lawsuit" là khép lại vụ kiện bằng thỏa thuận giữa hai bên.'
@@ -167,12 +167,12 @@ words:
         translation: Những người thuê nhà có thể đệ đơn kiện để đòi lại tiền cọc.
     gap:
       sentence: The designer went to court and won her ____ against the store that had copied her work.
-      distractors: [ lawyer, layout, suitcase ]
+      distractors: [lawyer, layout, suitcase]
   - word: confidential
     pos: adjective
     ipa: ˌkɑːnfəˈdenʃəl
     meaning: { en: meant to be kept secret, vi: "mật, cần giữ kín" }
-    picture: [ shushing-face, file-folder, locked ]
+    picture: [shushing-face, file-folder, locked]
     usage:
       en: Information is "kept confidential" or "strictly confidential". Do not confuse it with "confident", which describes a person who feels sure.
       vi: Hay gặp trong "keep something confidential" (giữ kín) và "strictly confidential" (tuyệt mật). Đừng nhầm với "confident" (tự tin), vốn dùng để tả người.
@@ -191,12 +191,12 @@ words:
         translation: Khiếu nại của bạn sẽ được nhóm chúng tôi xử lý và giữ kín.
     gap:
       sentence: Client files are strictly ____ and must not be shown to anyone outside the firm.
-      distractors: [ confident, convenient, considerate ]
+      distractors: [confident, convenient, considerate]
   - word: authorize
     pos: verb
     ipa: ˈɔːθəraɪz
     meaning: { en: to give official permission, vi: "cho phép, ủy quyền" }
-    picture: [ person-gesturing-ok, fountain-pen, unlocked ]
+    picture: [person-gesturing-ok, fountain-pen, unlocked]
     usage:
       en: Use "authorize a payment" or "authorize someone to do something". The sign "Authorized personnel only" means that only staff with permission may enter.
       vi: Dùng "authorize a payment" (duyệt chi) hoặc "authorize someone to do something". Biển "Authorized personnel only" tương đương "Không phận sự miễn vào".
@@ -220,12 +220,12 @@ words:
         translation: Tôi không có thẩm quyền thay đổi giá.
     gap:
       sentence: By signing this form, you ____ the bank to take the fee from your account each month.
-      distractors: [ memorize, summarize, specialize ]
+      distractors: [memorize, summarize, specialize]
   - word: license
     pos: noun
     ipa: ˈlaɪsəns
     meaning: { en: an official document that allows you to do something, vi: giấy phép }
-    picture: [ identification-card, rosette, taxi ]
+    picture: [identification-card, rosette, taxi]
     usage:
       en: You "apply for", "obtain" and "renew" a license, and an office "issues" it. British texts spell the noun "licence".
       vi: Bạn "apply for" (xin), "obtain" (được cấp) rồi "renew" (gia hạn) giấy phép; cơ quan cấp thì "issue a license". Tiếng Anh Anh viết danh từ này là "licence".
@@ -244,12 +244,12 @@ words:
         translation: Vui lòng xuất trình bằng lái xe tại quầy cho thuê.
     gap:
       sentence: Dr. Moreau cannot treat patients in this state until she obtains a ____ to practice medicine.
-      distractors: [ lecture, luxury, ledger ]
+      distractors: [lecture, luxury, ledger]
   - word: dispute
     pos: noun
     ipa: dɪˈspjuːt
     meaning: { en: a serious disagreement between two sides, vi: tranh chấp }
-    picture: [ man-gesturing-no, right-anger-bubble, woman-gesturing-no ]
+    picture: [man-gesturing-no, right-anger-bubble, woman-gesturing-no]
     usage:
       en: A dispute is "with" someone and "over" something, and the two sides "settle" or "resolve" it. As a verb, "dispute a charge" means to say that it is wrong.
       vi: Nói "a dispute with someone over something"; giải quyết tranh chấp là "settle/resolve a dispute". Động từ trong "dispute a charge" nghĩa là khiếu nại một khoản bị tính sai.
@@ -268,12 +268,12 @@ words:
         translation: Một vụ tranh chấp lao động đã làm chậm hoạt động ở cảng.
     gap:
       sentence: The two neighbors asked a judge to settle their ____ over who owns the driveway.
-      distractors: [ display, dispatch, distance ]
+      distractors: [display, dispatch, distance]
   - word: enforce
     pos: verb
     ipa: ɪnˈfɔːrs
     meaning: { en: to make people obey a rule, vi: "thực thi, buộc chấp hành" }
-    picture: [ woman-police-officer, stop-sign, scroll ]
+    picture: [woman-police-officer, stop-sign, scroll]
     usage:
       en: Officials "enforce" a rule, and everyone else "complies with" it. Notices often warn that a rule "will be strictly enforced".
       vi: Cơ quan chức năng "enforce" (thực thi) quy định, còn người dân thì "comply with" (tuân thủ). Thông báo hay viết "will be strictly enforced", tức sẽ được áp dụng nghiêm.
@@ -292,4 +292,4 @@ words:
         translation: Thỏa thuận không có hiệu lực thi hành nếu không đủ chữ ký của hai bên.
     gap:
       sentence: Security guards strictly ____ the no-smoking rule and will ask anyone who breaks it to leave.
-      distractors: [ enroll, enlarge, enclose ]
+      distractors: [enroll, enlarge, enclose]
