@@ -1,0 +1,5 @@
+part: 1
+title:
+  en: Read the picture before you listen
+  vi: Quan sát tranh trước khi nghe
+sample: true
