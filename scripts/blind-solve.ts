@@ -1,10 +1,10 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
-import { Resvg } from '@resvg/resvg-js';
 import { formatSheet, markSheet, sheetItems } from './content/blind';
 import { runCommand } from './content/command';
 import { compileCourse, formatFault, type MediaSource } from './content/compile';
 import { CACHE_DIR, CONTENT_DIR, scopeOf } from './content/paths';
+import { drawPng } from './media/pictures';
 
 const USAGE = 'Usage: content:blind -- sheet [paths...] | mark <answers file> [paths...]';
 
@@ -15,7 +15,7 @@ function picturePath(name: string, source: MediaSource | undefined) {
   const folder = join(CACHE_DIR, 'blind');
   const path = join(folder, `${parse(name).name}.png`);
   mkdirSync(folder, { recursive: true });
-  writeFileSync(path, new Resvg(source.svg).render().asPng());
+  writeFileSync(path, drawPng(source));
   return path;
 }
 

@@ -35,6 +35,11 @@ export class Compilation {
     return this.paths.includes(path);
   }
 
+  /** The path as the disk spells it, since macOS decomposes the accents in a name. */
+  find(path: string) {
+    return this.paths.find((known) => known.normalize('NFC') === path);
+  }
+
   file(path: string) {
     return new Place(join(this.dir, path));
   }

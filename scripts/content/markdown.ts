@@ -17,6 +17,8 @@ const markdown = new MarkdownIt('zero').enable([
   'escape',
 ]);
 
+export const { escapeHtml } = markdown.utils;
+
 function renderFile(compilation: Compilation, path: string) {
   const source = compilation.readText(path);
   if (source === undefined) return undefined;

@@ -15,8 +15,8 @@ export function ownMedia(
   place: Place,
 ): MediaPath | undefined {
   if (!name) return undefined;
-  const path = `own/${name}`;
-  if (!compilation.has(path)) return compilation.report(place, `${path} is missing`);
+  const path = compilation.find(`own/${name}`);
+  if (!path) return compilation.report(place, `own/${name} is missing`);
   const { file } = compilation.file(path);
   return compilation.addMedia({ kind, file, digest: shortHash(readFileSync(file)) }, place);
 }

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import type { MediaPath } from '../../domain/content';
-import { AUDIO, IMAGE, type Voice } from './settings';
+import { AUDIO, IMAGE, type Voice, WORD_PICTURE } from './settings';
 
+/** One sentence, or the letter of an option. */
 export interface Utterance {
   voice: Voice;
   text: string;
   pauseBefore: number;
+  rises: boolean;
   /** ARPAbet phonemes by lower-case word. */
   say: Record<string, string>;
 }
@@ -35,5 +37,6 @@ export function mediaName(source: MediaSource): MediaPath {
   const encoding = source.kind === 'speech' || source.kind === 'recording' ? AUDIO : IMAGE;
   // An own file is known by its bytes, since its path differs between machines.
   const identity = 'digest' in source ? source.digest : source;
-  return `${shortHash(JSON.stringify([identity, encoding]))}.${encoding.extension}`;
+  const layout = source.kind === 'emoji' && WORD_PICTURE;
+  return `${shortHash(JSON.stringify([identity, layout, encoding]))}.${encoding.extension}`;
 }

@@ -1,29 +1,34 @@
 import type { SpokenLine } from '../../domain/content';
 import { LETTERS } from '../content/text';
+import { rises } from './intonation';
+import { phonemesFor, type Say, speakable } from './lexicon';
 import { PAUSES, VOICES } from './settings';
 import type { Headword, SpeechSource, Utterance } from './source';
 
-type Say = Utterance['say'];
-
-const utterance = (
+function utterances(
   role: keyof typeof VOICES,
   text: string,
-  pauseBefore: number,
+  pause: number,
   say: Say = {},
-): Utterance => ({
-  voice: VOICES[role],
-  text: text.replaceAll('’', "'").replace(/\s+/g, ' '),
-  pauseBefore,
-  say,
-});
+): Utterance[] {
+  return speakable(text)
+    .split(/(?<=\p{L}{2}[.?!]["”]?) (?=["“]?\p{Lu})/u)
+    .map((sentence, index) => ({
+      voice: VOICES[role],
+      text: sentence,
+      pauseBefore: index === 0 ? pause : PAUSES.sentence,
+      rises: rises(sentence),
+      say: phonemesFor(sentence, say),
+    }));
+}
 
 export function groupSpeech(script: SpokenLine[], options: SpokenLine[], say?: Say): SpeechSource {
   const lines = [
-    ...script.map(({ speaker, text }) => utterance(speaker, text, PAUSES.turn, say)),
+    ...script.flatMap(({ speaker, text }) => utterances(speaker, text, PAUSES.turn, say)),
     ...options.flatMap(({ speaker, text }, index) => [
       // Left alone, "A" is read as the article.
-      utterance(speaker, `${LETTERS[index]}.`, PAUSES.option, { a: 'ey1' }),
-      utterance(speaker, text, PAUSES.afterLetter, say),
+      ...utterances(speaker, `${LETTERS[index]}.`, PAUSES.option, { a: 'ey1' }),
+      ...utterances(speaker, text, PAUSES.afterLetter, say),
     ]),
   ];
   return {
@@ -32,14 +37,23 @@ export function groupSpeech(script: SpokenLine[], options: SpokenLine[], say?: S
   };
 }
 
-export const headwordSpeech = (headword: Headword, say?: Say): SpeechSource => ({
-  kind: 'speech',
-  lines: [utterance('headword', headword.word, PAUSES.start, say)],
-  headword,
-});
+function wordSpeech(
+  role: 'headword' | 'example',
+  text: string,
+  say?: Say,
+  headword?: Headword,
+): SpeechSource {
+  // An empty entry keeps the lexicon's guess from overruling the headword's IPA.
+  const fromIpa = headword && { [headword.word.toLowerCase()]: '' };
+  return {
+    kind: 'speech',
+    lines: utterances(role, text, PAUSES.start, { ...fromIpa, ...say }),
+    headword,
+  };
+}
 
-export const exampleSpeech = (sentence: string, say?: Say, headword?: Headword): SpeechSource => ({
-  kind: 'speech',
-  lines: [utterance('example', sentence, PAUSES.start, say)],
-  headword,
-});
+export const headwordSpeech = (headword: Headword, say?: Say) =>
+  wordSpeech('headword', headword.word, say, headword);
+
+export const exampleSpeech = (sentence: string, say?: Say, headword?: Headword) =>
+  wordSpeech('example', sentence, say, headword);

@@ -1,0 +1,3 @@
+part: 1
+title: { en: Scan First, vi: Nhìn trước }
+sample: true

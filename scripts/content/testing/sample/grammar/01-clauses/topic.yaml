@@ -1,0 +1,2 @@
+title: { en: Clauses, vi: Mệnh đề }
+subtopics: [relative-pronouns]

@@ -1,0 +1,4 @@
+backdrop: office
+items:
+  - { person: woman, pose: sit, at: [300, 560] }
+  - { prop: desk, at: [450, 560] }
