@@ -281,7 +281,6 @@ words:
   - word: real estate
     pos: noun
     ipa: ˈriːl ɪˌsteɪt
-    say: { estate: ih0 s t ey2 t }
     meaning: { en: 'land and buildings in general, or the business of selling them', vi: 'bất động sản, ngành địa ốc' }
     picture: [houses, placard, heavy-dollar-sign]
     usage:

@@ -274,7 +274,7 @@ words:
       distractors: [reserve, reveal, resist]
   - word: press release
     pos: noun
-    ipa: ˈpres rɪˈliːs
+    ipa: ˈpres rɪˌliːs
     meaning: { en: an official statement that a company sends to the media, vi: thông cáo báo chí }
     picture: [loudspeaker, page-facing-up, camera-with-flash]
     usage:

@@ -30,7 +30,7 @@ export function ipaPhonemes(ipa: string): string[] {
       .replace(SYLLABIC, 'ə')
       .match(IPA_SYMBOL) ?? [];
   // A word of one syllable is written without a mark.
-  let stress = ipa.includes('ˈ') ? 0 : 1;
+  let stress = /[ˈˌ]/.test(ipa) ? 0 : 1;
   return symbols.flatMap((symbol) => {
     const mark = STRESS[symbol];
     if (mark) {
