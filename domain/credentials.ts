@@ -1,3 +1,13 @@
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface Account {
+  id: string;
+  email: string;
+}
+
 export const MIN_PASSWORD_LENGTH = 8;
 
 export const tidyEmail = (typed: string) => typed.trim().toLowerCase();

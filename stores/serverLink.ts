@@ -1,0 +1,73 @@
+import pLimit from 'p-limit';
+import type { CallApi, InputOf, Operation } from '@/domain/api';
+import { Refusal } from '@/domain/refusal';
+import { Failure, withDeadline } from '@/services/failure';
+import type { LearnerView } from './learnerView';
+import type { Outbox } from './outbox';
+
+export type ServerLink = ReturnType<typeof createServerLink>;
+
+/** One account's calls. Those that change state go one at a time, so replies arrive in order. */
+export function createServerLink(
+  accountId: string,
+  callApi: CallApi,
+  outbox: Outbox,
+  view: LearnerView,
+) {
+  const inTurn = pLimit(1);
+  let closed = false;
+
+  function assertOpen() {
+    if (closed) throw new Refusal('signed-out');
+  }
+
+  async function send<Op extends Operation>(op: Op, input: InputOf<Op>) {
+    assertOpen();
+    const reply = await withDeadline(() => callApi({ op, input, accountId, known: view.known() }));
+    assertOpen();
+    return reply;
+  }
+
+  async function drain() {
+    assertOpen();
+    for (let batch; (batch = await outbox.nextBatch());) {
+      const { id: changeId, events } = batch;
+      const reply = await send('sync', { changeId, events });
+      // Started together, so that no render sees an event both in the state and in the queue.
+      await Promise.all([
+        outbox.setAside(reply.output.rejected.flatMap((index) => events[index] ?? [])),
+        outbox.acknowledge(batch),
+        view.accept(reply),
+      ]);
+    }
+  }
+
+  /** The deadline covers the wait for a turn, and work that has outlived it is never begun. */
+  const afterQueue = <T>(work: () => Promise<T>) =>
+    withDeadline((signal) =>
+      inTurn(async () => {
+        if (!signal.aborted) await drain();
+        if (signal.aborted) throw new Failure('timeout');
+        return work();
+      }),
+    );
+
+  return {
+    sendQueue: () => afterQueue(async () => {}),
+
+    /** For an operation that only reads. */
+    ask: async <Op extends Operation>(op: Op, input: InputOf<Op>) => (await send(op, input)).output,
+
+    /** The server decides, having seen every queued event. */
+    decide: <Op extends Operation>(op: Op, input: InputOf<Op>) =>
+      afterQueue(async () => {
+        const reply = await send(op, input);
+        await view.accept(reply);
+        return reply.output;
+      }),
+
+    close() {
+      closed = true;
+    },
+  };
+}
