@@ -36,7 +36,7 @@ questions:
     speaker: man2
     options:
       - She's pouring liquid into a test tube.
-      - She's speaking into a small microphone.
+      - She's putting a microscope away in a cabinet.
       - She's labeling some bottles on a high shelf.
       - She's working with some laboratory equipment.
     answer: D
@@ -44,9 +44,9 @@ questions:
     difficulty: medium
     explanation:
       en: >-
-        She is looking into a microscope, which is "laboratory equipment". "Microphone" only sounds like "microscope". She is not pouring anything into the test tubes, and the bottles are out of her reach.
+        She is looking into a microscope, which is "laboratory equipment". She is using it, not putting it away, and there is no cabinet. She is not pouring anything into the test tubes, and the bottles are out of her reach.
       vi: >-
-        Cô ấy đang nhìn vào kính hiển vi, một loại "laboratory equipment" (thiết bị thí nghiệm). "Microphone" chỉ nghe giống "microscope". Cô ấy không rót gì vào ống nghiệm, cũng không dán nhãn (labeling) các chai trên kệ.
+        Cô ấy đang nhìn vào kính hiển vi, một loại "laboratory equipment" (thiết bị thí nghiệm). Kính đang được dùng chứ không phải đang được cất vào tủ (put away). Cô ấy không rót gì vào ống nghiệm, cũng không dán nhãn (labeling) các chai trên kệ.
   - id: p1-04-04
     scene: hanging-picture
     speaker: woman

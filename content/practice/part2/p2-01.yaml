@@ -108,4 +108,4 @@ questions:
     difficulty: hard
     explanation:
       en: '"Have you seen their latest prices?" implies that the supplier became too expensive. "Because" sounds right, but a bus stop does not explain dropping a supplier. "Stop by with the package" only echoes her words.'
-      vi: 'Câu hỏi ngược "Have you seen their latest prices?" ngụ ý giá của nhà cung cấp đã quá cao. "Because" nghe có vẻ đúng, nhưng trạm xe buýt không phải lý do ngừng mua hàng. "Stop by with the package" (mang gói hàng ghé qua) chỉ nhại âm câu hỏi.'
+      vi: 'Câu hỏi ngược "Have you seen their latest prices?" ngụ ý giá của nhà cung cấp đã quá cao. "Because" nghe có vẻ đúng, nhưng trạm xe buýt không phải lý do ngừng mua hàng. "Stop by with the package" (mang gói hàng ghé qua) chỉ nghe giống vài từ trong câu hỏi.'

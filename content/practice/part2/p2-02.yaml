@@ -75,7 +75,7 @@ questions:
     difficulty: easy
     explanation:
       en: '"The one with the red tag" picks out a suitcase. "It suits you" and "just in case" each echo half of "suitcases" and identify nothing.'
-      vi: '"The one with the red tag" (chiếc có thẻ đỏ) chỉ rõ va li nào. "It suits you" (hợp với bạn) và "just in case" (để phòng hờ) chỉ nhại hai nửa của từ "suitcases".'
+      vi: '"The one with the red tag" (chiếc có thẻ đỏ) chỉ rõ va li nào. "It suits you" (hợp với bạn) và "just in case" (để phòng hờ) chỉ nghe giống hai nửa của từ "suitcases".'
   - id: p2-02-08
     script:
       - man2: Who's going to replace Diana when she retires?
@@ -86,7 +86,7 @@ questions:
     difficulty: hard
     explanation:
       en: '"Interviews start next week" means that nobody has been chosen yet. "A quieter place" says where she is going, not who follows her. "The tires were replaced" echoes "retires" and "replace".'
-      vi: '"Interviews start next week" (tuần sau mới phỏng vấn) nghĩa là chưa chọn được người thay. "A quieter place" nói bà ấy đi đâu chứ không nói ai thay. "The tires were replaced" (đã thay lốp) chỉ nhại âm "retires" và "replace".'
+      vi: '"Interviews start next week" (tuần sau mới phỏng vấn) nghĩa là chưa chọn được người thay. "A quieter place" nói bà ấy đi đâu chứ không nói ai thay. "The tires were replaced" (đã thay lốp) chỉ nghe giống "retires" và "replace".'
   - id: p2-02-09
     script:
       - woman: I can't find my security badge anywhere.
@@ -108,4 +108,4 @@ questions:
     difficulty: hard
     explanation:
       en: 'He means that the auditors are late, and "held up in traffic" explains why. "Auditorium last year" echoes "auditors" and has the wrong time. "I suppose I could buy" only sounds like "supposed to be here by".'
-      vi: 'Anh ấy thắc mắc sao đoàn kiểm toán chưa đến, và "held up in traffic" (bị kẹt xe) là lý do. "Auditorium last year" nhại âm "auditors" và sai thời gian. "I suppose I could buy" chỉ nghe giống "supposed to be here by".'
+      vi: 'Anh ấy thắc mắc sao đoàn kiểm toán chưa đến, và "held up in traffic" (bị kẹt xe) là lý do. "Auditorium last year" nghe giống "auditors" và sai thời gian. "I suppose I could buy" chỉ nghe giống "supposed to be here by".'

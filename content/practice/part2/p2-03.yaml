@@ -53,7 +53,7 @@ questions:
     difficulty: hard
     explanation:
       en: 'Half of the brochures were left over last time, so he sees no need for more. "He didn''t show me" refers to nobody in the question. "Traded mine for a newer printer" only echoes "trade" and "print".'
-      vi: '"We brought half of them back" (lần trước phải mang về một nửa) ngụ ý không cần in thêm. Trong "he didn''t show me", "he" không chỉ ai cả. "Traded mine for a newer printer" chỉ nhại "trade" và "print".'
+      vi: '"We brought half of them back" (lần trước phải mang về một nửa) ngụ ý không cần in thêm. Trong "he didn''t show me", "he" không chỉ ai cả. "Traded mine for a newer printer" chỉ nghe giống "trade" và "print".'
   - id: p2-03-06
     script:
       - man2: Are you driving to the conference or taking the train?
@@ -97,7 +97,7 @@ questions:
     difficulty: hard
     explanation:
       en: '"I hope you''ve booked ahead" warns that the restaurant fills up. "I enjoyed my visit" is a guest''s goodbye, not a comment on her plan. "Took the rest" only echoes "taking" and "restaurant".'
-      vi: '"I hope you''ve booked ahead" (mong là chị đã đặt bàn trước) ngầm nhắc rằng nhà hàng rất đông. "I enjoyed my visit" là lời khách nói khi ra về. "Took the rest" chỉ nhại âm "taking" và "restaurant".'
+      vi: '"I hope you''ve booked ahead" (mong là chị đã đặt bàn trước) ngầm nhắc rằng nhà hàng rất đông. "I enjoyed my visit" là lời khách nói khi ra về. "Took the rest" chỉ nghe giống "taking" và "restaurant".'
   - id: p2-03-10
     script:
       - man2: What did you think of the new logo?

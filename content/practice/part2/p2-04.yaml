@@ -108,4 +108,4 @@ questions:
     difficulty: hard
     explanation:
       en: '"How come" means "Why", and "called in sick" explains the lack of workers. "By bus" answers "How do they come", and "a short way from my house" echoes "short-staffed" and "warehouse".'
-      vi: '"How come" nghĩa là tại sao, và "called in sick" (báo nghỉ ốm) là lý do kho thiếu người. "By bus" hiểu nhầm thành đến bằng cách nào, còn "a short way from my house" chỉ nhại "short-staffed" và "warehouse".'
+      vi: '"How come" nghĩa là tại sao, và "called in sick" (báo nghỉ ốm) là lý do kho thiếu người. "By bus" hiểu nhầm thành đến bằng cách nào, còn "a short way from my house" chỉ nghe giống "short-staffed" và "warehouse".'

@@ -97,7 +97,7 @@ questions:
     difficulty: hard
     explanation:
       en: 'Her question about "the price changes" warns him that the catalog is out of date. "About two hundred kilometers" takes "about" as "roughly". "Logged in to that printer" echoes his words and answers a question that he never asked.'
-      vi: 'Cô ấy hỏi lại về "the price changes" (việc đổi giá) để ngầm bảo khoan gửi in. "About two hundred kilometers" dùng "about" với nghĩa khoảng, khác "be about to" (sắp). "Logged in to that printer" chỉ nhại từ và trả lời điều anh ấy không hỏi.'
+      vi: 'Cô ấy hỏi lại về "the price changes" (việc đổi giá) để ngầm bảo khoan gửi in. "About two hundred kilometers" dùng "about" với nghĩa khoảng, khác "be about to" (sắp). "Logged in to that printer" chỉ lặp lại từ và trả lời điều anh ấy không hỏi.'
   - id: p2-05-10
     script:
       - woman2: What's the fastest way to get to the stadium?

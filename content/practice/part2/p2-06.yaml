@@ -8,8 +8,8 @@ questions:
     skill: direct-reply
     difficulty: easy
     explanation:
-      en: '"The seventh" is short for "the seventh floor". "Flour" only sounds like "floor", and "rental" rhymes with "dental".'
-      vi: '"The seventh" là cách nói gọn của tầng bảy. "Flour" (bột mì) chỉ nghe giống "floor", còn "rental" cùng vần với "dental".'
+      en: '"The seventh" is short for "the seventh floor". "Flour" only sounds a little like "floor", and "rental" rhymes with "dental".'
+      vi: '"The seventh" là cách nói gọn của tầng bảy. "Flour" (bột mì) chỉ nghe hơi giống "floor", còn "rental" cùng vần với "dental".'
   - id: p2-06-02
     script:
       - woman: Why was the product launch postponed?
@@ -31,7 +31,7 @@ questions:
     difficulty: hard
     explanation:
       en: 'By mentioning "ten years of experience", she implies that she does not qualify. "Apply two coats" is about paint, and "he managed it well" echoes "manager" but is about someone else.'
-      vi: 'Nhắc đến yêu cầu "ten years of experience", cô ấy ngụ ý mình chưa đủ kinh nghiệm để ứng tuyển. "Apply two coats" là quét hai lớp sơn, còn "he managed it well" chỉ nhại "manager" và nói về người khác.'
+      vi: 'Nhắc đến yêu cầu "ten years of experience", cô ấy ngụ ý mình chưa đủ kinh nghiệm để ứng tuyển. "Apply two coats" là quét hai lớp sơn, còn "he managed it well" chỉ nghe giống "manager" và nói về người khác.'
   - id: p2-06-04
     script:
       - woman2: May I borrow your stapler for a minute?
@@ -75,7 +75,7 @@ questions:
     difficulty: hard
     explanation:
       en: 'With "hardly anything left in the budget", they must do the work themselves. "A little higher" is about hanging a poster and sounds like "hiring". "He resigned" sounds like "designing" and makes no choice.'
-      vi: 'Ngân sách "hardly anything left" (gần cạn) nên họ phải tự thiết kế. "A little higher" là lời chỉ chỗ treo áp phích và nghe giống "hiring". "He resigned" (anh ta đã nghỉ việc) chỉ nhại "designing" và không chọn bên nào.'
+      vi: 'Ngân sách "hardly anything left" (gần cạn) nên họ phải tự thiết kế. "A little higher" là lời chỉ chỗ treo áp phích và nghe giống "hiring". "He resigned" (anh ta đã nghỉ việc) chỉ nghe giống "designing" và không chọn bên nào.'
   - id: p2-06-08
     script:
       - man2: Where do visitors get their parking tokens?

@@ -87,7 +87,7 @@ questions:
     say: { used: y uw1 s t }
     explanation:
       en: '"Actually" corrects her: he knows the accountant from an earlier job. "A new account" only echoes "new accountant", and "metal" sounds like "met".'
-      vi: '"Actually" dùng để đính chính: hai người từng làm chung ("used to work together"). "A new account" chỉ nhại "new accountant", còn "metal" nghe giống "met".'
+      vi: '"Actually" dùng để đính chính: hai người từng làm chung ("used to work together"). "A new account" chỉ nghe giống "new accountant", còn "metal" nghe giống "met".'
   - id: p2-07-09
     script:
       - man2: How did the negotiations with the landlord go?

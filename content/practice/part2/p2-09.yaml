@@ -31,7 +31,7 @@ questions:
     difficulty: medium
     explanation:
       en: 'His parents'' visit is a polite reason to decline. "Ten of us" only sounds like "tennis", and "it was very sunny" is past and echoes "Sunday".'
-      vi: '"My parents are visiting" (bố mẹ tôi đến chơi) là lời từ chối khéo. "Ten of us" chỉ nghe giống "tennis", còn "it was very sunny" ở quá khứ và nhại âm "Sunday".'
+      vi: '"My parents are visiting" (bố mẹ tôi đến chơi) là lời từ chối khéo. "Ten of us" chỉ nghe giống "tennis", còn "it was very sunny" ở quá khứ và chỉ nghe giống "Sunday".'
   - id: p2-09-04
     script:
       - man: Why are you leaving so early today?

@@ -31,7 +31,7 @@ questions:
     difficulty: hard
     explanation:
       en: 'Waiting for "the help desk since nine" shows that the software is giving her trouble. "Scheduled to work then" is about her shifts, and "softer ... to wear" only sounds like "software".'
-      vi: '"On hold with the help desk since nine" (chờ máy bộ phận hỗ trợ từ chín giờ) cho thấy phần mềm chẳng dễ dùng. "Scheduled to work then" nói về ca làm, còn "softer ... to wear" chỉ nhại âm "software".'
+      vi: '"On hold with the help desk since nine" (chờ máy bộ phận hỗ trợ từ chín giờ) cho thấy phần mềm chẳng dễ dùng. "Scheduled to work then" nói về ca làm, còn "softer ... to wear" chỉ nghe giống "software".'
   - id: p2-10-04
     script:
       - woman2: Are these oranges on sale this week?
@@ -97,7 +97,7 @@ questions:
     difficulty: hard
     explanation:
       en: 'Having no "plans this evening" is an offer to stay late. "Finished on time" contradicts him, as the work is not done, and "proposed buying five" only echoes "proposal by five".'
-      vi: '"I don''t have any plans this evening" (tối nay tôi rảnh) là ngỏ ý ở lại làm thêm. "Finished on time" trái với việc bản đề xuất chưa xong, còn "proposed buying five" chỉ nhại "proposal by five".'
+      vi: '"I don''t have any plans this evening" (tối nay tôi rảnh) là ngỏ ý ở lại làm thêm. "Finished on time" trái với việc bản đề xuất chưa xong, còn "proposed buying five" chỉ nghe giống "proposal by five".'
   - id: p2-10-10
     script:
       - woman: The flowers for the reception have been delivered, haven't they?

@@ -63,14 +63,14 @@ questions:
       en: 'An unreal past condition has a result "now", so it takes "would not be spending". "Will not spend" and "has not spent" state real facts, and "had not spent" belongs in an if-clause.'
       vi: 'Đây là điều kiện hỗn hợp: giả định trái quá khứ, kết quả ở hiện tại ("now"), nên dùng "would not be spending". "Will not spend" và "has not spent" nói việc có thật, còn "had not spent" là dạng của mệnh đề "if".'
   - id: p5-08-08
-    prompt: Although both architects submitted strong designs, the judges agreed that ____ made better use of natural light.
+    prompt: Ms. Dunne admired the other architects' designs but felt that ____ made better use of natural light.
     options: [hers, her, herself, them]
     answer: A
     skill: personal-pronouns
     difficulty: medium
     explanation:
-      en: '"Made" needs a subject, and "hers" stands for "her design". "Her" and "them" are object forms, and "herself" cannot be a subject.'
-      vi: '"Made" cần chủ ngữ, và "hers" thay cho "her design" (thiết kế của cô ấy). "Her" và "them" là dạng tân ngữ, còn "herself" không làm chủ ngữ.'
+      en: '"Made" needs a subject, and "hers" stands for "her design", that is, Ms. Dunne''s. "Her" and "them" are object forms, and "herself" cannot be a subject.'
+      vi: '"Made" cần chủ ngữ, và "hers" thay cho "her design" (thiết kế của cô Dunne). "Her" và "them" là dạng tân ngữ, còn "herself" không làm chủ ngữ.'
   - id: p5-08-09
     prompt: The passport office has hired extra clerks to clear a ____ of applications that built up over the summer.
     options: [setback, drawback, backdrop, backlog]

@@ -11,7 +11,7 @@ groups:
 
           When service returns, your water may look cloudy or slightly brown. __(3)__. Just run a cold tap for five minutes, and it should become clear.
 
-          __(4)__ any unexpected delays, the street will reopen to traffic the same evening. If you have questions, please call us at 555-0142.
+          __(4)__ an emergency, we will not need to shut off your water again this year. If you have questions, please call us at 555-0142.
 
           Sincerely,
           Lena Jacoby, Director
@@ -57,9 +57,9 @@ groups:
         difficulty: hard
         explanation:
           en: >-
-            The preposition "Barring" means "if there are no" and takes the noun phrase "any unexpected delays". "Unless" and "Provided" are conjunctions that need a subject and a verb. "Except" removes something from a group and cannot state this condition.
+            The preposition "Barring" means "unless there is" and takes the noun phrase "an emergency". "Unless" and "Provided" are conjunctions that need a subject and a verb. "Except" cannot state this condition alone: it would need "in" ("except in an emergency").
           vi: >-
-            Giới từ "Barring" nghĩa là "nếu không có", đi được với cụm danh từ "any unexpected delays". "Unless" và "Provided" là liên từ, phía sau phải có chủ ngữ và động từ. "Except" (ngoại trừ) loại một thứ ra khỏi nhóm chứ không nêu điều kiện.
+            Giới từ "Barring" nghĩa là "trừ khi có", đi được với cụm danh từ "an emergency" (sự cố khẩn cấp). "Unless" và "Provided" là liên từ, phía sau phải có chủ ngữ và động từ. "Except" (ngoại trừ) đứng một mình thì không nêu được điều kiện, phải nói "except in an emergency".
   - passages:
       - kind: advertisement
         title: Fresh Coffee from Hearthwick Roasters
