@@ -74,16 +74,16 @@ groups:
             Ông và cộng sự "now pay" (hiện đang trả tiền) cho hai bàn ở khu chung, suy ra ông đã là khách hàng của Millrace. Ba là số chỗ ngồi của phòng, không phải số nhân viên. Người đi hội chợ là khách đang thuê phòng, còn tháng Hai là lúc ông nhờ báo khi có phòng trống.
       - id: p7-08-05
         prompt: The word "approach" in paragraph 2 is closest in meaning to
-        options: [resemble, contact, deal out, move toward]
+        options: [resemble, contact, tackle, move toward]
         answer: B
         skill: vocabulary
         difficulty: medium
         evidence: [I must approach the next person on the list]
         explanation:
           en: >-
-            To "approach the next person on the list" is to contact that person with the offer. "Move toward" is the physical sense of the word, and "resemble" is its sense in comparisons. "Deal out" means distribute and does not fit a person.
+            To "approach the next person on the list" is to contact that person with the offer. "Move toward" is the physical sense of the word, and "resemble" is its sense in comparisons. "Tackle" fits approaching a problem, not a customer.
           vi: >-
-            "Approach the next person on the list" là liên hệ (contact) người kế tiếp để mời thuê. "Move toward" (tiến lại gần) là nghĩa chỉ sự di chuyển, còn "resemble" (gần giống) dùng khi so sánh. "Deal out" là phân phát, không hợp với tân ngữ chỉ người.
+            "Approach the next person on the list" là liên hệ (contact) người kế tiếp để mời thuê. "Move toward" (tiến lại gần) là nghĩa chỉ sự di chuyển, còn "resemble" (gần giống) dùng khi so sánh. "Tackle" (xử lý) dùng với một vấn đề, không dùng với khách hàng.
   - passages:
       - kind: web-page
         title: 'Northgate Car Hire: Rates and Conditions'
