@@ -1,65 +1,81 @@
-import { spokenWords } from '../content/text';
-
-export type Say = Record<string, string>;
-
-const TITLES = { 'Mr.': 'Mister', 'Mrs.': 'Missus', 'Ms.': 'Miz', 'Dr.': 'Doctor' };
-
-/** Words that the engine gets wrong. */
-const FIXED = new Map(
+/** ARPAbet phonemes of words that the engine gets wrong, or reads in a sense that is rare at work. */
+export const MISREAD = new Map(
   Object.entries({
+    buffet: 'b ah0 f ey1',
     café: 'k ae0 f ey1',
     cafés: 'k ae0 f ey1 z',
-    entrée: 'aa1 n t r ey0',
-    entrées: 'aa1 n t r ey0 z',
-    lead: 'l iy1 d',
-    leads: 'l iy1 d z',
-    résumé: 'r eh1 z ah0 m ey0',
-    résumés: 'r eh1 z ah0 m ey0 z',
+    certificate: 's er0 t ih1 f ih0 k ah0 t',
+    collect: 'k ah0 l eh1 k t',
+    combine: 'k ah0 m b ay1 n',
+    concrete: 'k aa1 n k r iy0 t',
+    convert: 'k ah0 n v er1 t',
+    coordinate: 'k ow0 ao1 r d ah0 n ey2 t',
+    courteously: 'k er1 t iy0 ah0 s l iy0',
+    defect: 'd iy1 f eh0 k t',
+    defects: 'd iy1 f eh0 k t s',
+    dehumidifier: 'd iy2 hh y uw0 m ih1 d ah0 f ay2 er0',
+    detail: 'd iy1 t ey0 l',
+    detailed: 'd iy1 t ey0 l d',
+    details: 'd iy1 t ey0 l z',
+    discount: 'd ih1 s k aw0 n t',
+    discounts: 'd ih1 s k aw0 n t s',
+    elena: 'ah0 l ey1 n ah0',
+    email: 'iy1 m ey2 l',
+    emailed: 'iy1 m ey2 l d',
+    emails: 'iy1 m ey2 l z',
+    evaluator: 'ih0 v ae1 l y uw0 ey2 t er0',
+    finance: 'f ay1 n ae2 n s',
+    forbidden: 'f er0 b ih1 d ah0 n',
+    hanoi: 'hh aa0 n oy1',
+    hmm: 'hh ah0 m',
+    houses: 'hh aw1 z ih0 z',
+    impact: 'ih1 m p ae0 k t',
+    incentivize: 'ih0 n s eh1 n t ih0 v ay2 z',
+    inconsiderate: 'ih2 n k ah0 n s ih1 d er0 ah0 t',
+    invalid: 'ih0 n v ae1 l ih0 d',
+    inventory: 'ih1 n v ah0 n t ao2 r iy0',
+    nguyen: 'w ih1 n',
+    nina: 'n iy1 n ah0',
+    presenter: 'p r ih0 z eh1 n t er0',
+    presenters: 'p r ih0 z eh1 n t er0 z',
+    punctually: 'p ah1 ng k ch uw0 ah0 l iy0',
+    reading: 'r iy1 d ih0 ng',
+    readings: 'r iy1 d ih0 ng z',
+    refunds: 'r iy1 f ah2 n d z',
+    reimbursable: 'r iy2 ih0 m b er1 s ah0 b ah0 l',
+    research: 'r iy1 s er0 ch',
+    subject: 's ah1 b jh ih0 k t',
+    sunscreen: 's ah1 n s k r iy2 n',
+    surveys: 's er1 v ey0 z',
+    "they're": 'dh eh1 r',
+    updates: 'ah1 p d ey2 t s',
+    upgrades: 'ah1 p g r ey2 d z',
   }),
 );
 
 /** The engine has one reading a spelling; these have one as a noun or adjective, and one as a verb. */
-const NOUN_OR_VERB = new Map(
+export const NOUN_OR_VERB = new Map(
   Object.entries({
+    attribute: ['ae1 t r ah0 b y uw2 t', 'ah0 t r ih1 b y uw0 t'],
     conflict: ['k aa1 n f l ih0 k t', 'k ah0 n f l ih1 k t'],
     contract: ['k aa1 n t r ae0 k t', 'k ah0 n t r ae1 k t'],
     decrease: ['d iy1 k r iy0 s', 'd ih0 k r iy1 s'],
     excuse: ['ih0 k s k y uw1 s', 'ih0 k s k y uw1 z'],
+    export: ['eh1 k s p ao0 r t', 'ih0 k s p ao1 r t'],
+    import: ['ih1 m p ao0 r t', 'ih0 m p ao1 r t'],
     increase: ['ih1 n k r iy0 s', 'ih0 n k r iy1 s'],
     object: ['aa1 b jh eh0 k t', 'ah0 b jh eh1 k t'],
     progress: ['p r aa1 g r eh0 s', 'p r ah0 g r eh1 s'],
+    recall: ['r iy1 k ao2 l', 'r ih0 k ao1 l'],
     refund: ['r iy1 f ah2 n d', 'r ih0 f ah1 n d'],
     separate: ['s eh1 p r ah0 t', 's eh1 p er0 ey0 t'],
     survey: ['s er1 v ey0', 's er0 v ey1'],
+    transfer: ['t r ae1 n s f er0', 't r ae0 n s f er1'],
     update: ['ah1 p d ey0 t', 'ah2 p d ey1 t'],
     upgrade: ['ah1 p g r ey0 d', 'ah2 p g r ey1 d'],
     use: ['y uw1 s', 'y uw1 z'],
+    uses: ['y uw1 s ih0 z', 'y uw1 z ih0 z'],
   }),
 );
-const USUALLY_VERBS = ['decrease', 'excuse', 'increase', 'use'];
-const BEFORE_VERB =
-  /^(to|please|i|you|we|they|will|would|can|cannot|could|should|must|may|might|not|let's|.+'ll|.+n't)$/;
-const BEFORE_NOUN =
-  /^(an?|the|no|any|its|our|your|their|in|for|of|after|before|each|make|price|rent|pay|salary|percent|personal|daily|heavy|energy|water|sharp|slight|steady)$/;
 
-/** Spells out titles, whose full stops would end a sentence, and makes a dash a pause. */
-export const speakable = (text: string) =>
-  Object.entries(TITLES)
-    .reduce((result, [title, spoken]) => result.replaceAll(title, spoken), text)
-    .replaceAll('’', "'")
-    .replace(/\s*(—|–| - )\s*/g, ', ')
-    .replace(/\s+/g, ' ');
-
-/** The phonemes that one sentence needs. An editor's `say` always wins. */
-export function phonemesFor(sentence: string, say: Say): Say {
-  const own = new Map(Object.entries(say));
-  const entries = spokenWords(sentence).flatMap((word, index, words) => {
-    const before = words[index - 1] ?? '';
-    const isVerb = USUALLY_VERBS.includes(word)
-      ? !BEFORE_NOUN.test(before)
-      : BEFORE_VERB.test(before);
-    const phonemes = own.get(word) ?? FIXED.get(word) ?? NOUN_OR_VERB.get(word)?.[Number(isVerb)];
-    return phonemes ? [[word, phonemes] as const] : [];
-  });
-  return Object.fromEntries(entries);
-}
+export const USUALLY_VERBS = ['decrease', 'excuse', 'increase', 'use', 'uses'];

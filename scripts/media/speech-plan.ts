@@ -1,7 +1,7 @@
 import type { SpokenLine } from '../../domain/content';
 import { LETTERS } from '../content/text';
 import { rises } from './intonation';
-import { phonemesFor, type Say, speakable } from './lexicon';
+import { phonemesFor, type Say, speakable } from './reading';
 import { PAUSES, VOICES } from './settings';
 import type { Headword, SpeechSource, Utterance } from './source';
 
