@@ -1,7 +1,8 @@
 import type { CallApi } from '@/domain/api';
 import type { Account, Credentials } from '@/domain/credentials';
 import type { Preferences } from '@/domain/preferences';
-import { Failure, withDeadline } from './failure';
+import { Failure } from '@/domain/failure';
+import { withDeadline } from './deadline';
 import { askGoogleForIdToken } from './google';
 import { network } from './network';
 

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Renewal } from '@/domain/api';
-import { Failure } from '@/services/failure';
+import { Failure } from '@/domain/failure';
 
 /** News from work that went on behind the screens. */
 export type Notice =

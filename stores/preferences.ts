@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Preferences } from '@/domain/preferences';
-import { withDeadline } from '@/services/failure';
+import { withDeadline } from '@/services/deadline';
 import type { Storage } from '@/services/storage';
 import type { Notices } from './notices';
 

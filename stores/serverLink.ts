@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import type { CallApi, InputOf, Operation } from '@/domain/api';
 import { Refusal } from '@/domain/refusal';
-import { Failure, withDeadline } from '@/services/failure';
+import { Failure } from '@/domain/failure';
+import { withDeadline } from '@/services/deadline';
 import type { LearnerView } from './learnerView';
 import type { Outbox } from './outbox';
 

@@ -6,7 +6,7 @@ import {
 } from 'firebase/functions';
 import { FUNCTIONS_REGION, type ApiReply, type ApiRequest, type Operation } from '@/domain/api';
 import { Refusal, REFUSAL_REASONS } from '@/domain/refusal';
-import { Failure } from '../failure';
+import { Failure } from '@/domain/failure';
 import { emulators } from '../settings';
 import { app, assertSignedInAs } from './app';
 

@@ -8,7 +8,7 @@ import {
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { tidyEmail, type Account, type Credentials } from '@/domain/credentials';
-import { Failure, type FailureReason } from '../failure';
+import { Failure, type FailureReason } from '@/domain/failure';
 import { auth } from './app';
 
 const REASONS: Record<string, FailureReason> = {

@@ -1,4 +1,4 @@
-import { Failure } from '../failure';
+import { Failure } from '@/domain/failure';
 import { googleClientId } from '../settings';
 import { idTokenFor } from './idToken';
 

@@ -1,5 +1,5 @@
 import { AuthRequest, Prompt, type AuthRequestConfig } from 'expo-auth-session';
-import { Failure } from '../failure';
+import { Failure } from '@/domain/failure';
 
 export const GOOGLE_ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',

@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import type { MediaPath } from '@/domain/content';
 import { distinct } from '@/domain/lists';
-import { Failure, withDeadline } from '../failure';
+import { Failure } from '@/domain/failure';
+import { withDeadline } from '../deadline';
 
 const DOWNLOADS_AT_ONCE = 4;
 

@@ -1,0 +1,45 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isoDateOf, type Day } from '@/domain/calendar';
+import { findSubtopic, type Catalog } from '@/domain/catalog';
+import { GENERAL_SKILLS, type Language, type Localized } from '@/domain/content';
+import type { Part } from '@/domain/exam';
+import { reasonOf } from '@/domain/failure';
+
+export type Wording = ReturnType<typeof wordingIn>;
+
+function wordingIn(language: Language, t: TFunction) {
+  const local = (text: Localized) => text[language];
+  return {
+    t,
+    language,
+    local,
+    partTitle: (part: Part) => t('part.titled', { part, name: t(`part.name.${part}`) }),
+    date: (day: Day, pattern: 'full' | 'short' | 'month' = 'full') =>
+      format(parseISO(isoDateOf(day)), t(`format.${pattern}`)),
+    price: (vnd: number) =>
+      t('format.price', { amount: String(vnd).replace(/\B(?=(\d{3})+$)/g, t('format.thousands')) }),
+    problem: (error: unknown) => t(`problem.${reasonOf(error)}`),
+    skillName(catalog: Catalog, skill: string) {
+      const general = GENERAL_SKILLS.find((name) => name === skill);
+      const title = findSubtopic(catalog, skill)?.title;
+      return general ? t(`skill.${general}`) : title ? local(title) : t('grammar.title');
+    },
+  };
+}
+
+/** Every way in which the app words something, in the learner's language. */
+export function useText() {
+  const { t, i18n } = useTranslation();
+  const language = i18n.language as Language;
+  return useMemo(() => wordingIn(language, t), [language, t]);
+}
+
+/** `7:05` */
+export function clockText(seconds: number) {
+  const whole = Math.ceil(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}
