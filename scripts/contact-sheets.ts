@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
+import type { Question, QuestionGroup, Word } from '../domain/content';
 import { allGroups, allWords } from './content/checks/check';
 import { runCommand } from './content/command';
 import { compileCourse } from './content/compile';
@@ -19,7 +20,6 @@ const FOLDER = join(CACHE_DIR, 'sheets');
 const SHEET_WIDTH = 1560;
 const GAP = 10;
 const LINE_HEIGHT = 22;
-const GRIDS = { emoji: { columns: 6, size: 36 }, scene: { columns: 3, size: 6 } };
 
 function sheetPng(tiles: Tile[], columns: number) {
   const width = SHEET_WIDTH / columns - GAP;
@@ -41,28 +41,30 @@ function sheetPng(tiles: Tile[], columns: number) {
   return new Resvg(svg, { background: 'white' }).render().asPng();
 }
 
+const statementsOf = ({ options, answerIndex }: Question) =>
+  options.map((option, i) => `${LETTERS[i]}${i === answerIndex ? '*' : '.'} ${option}`);
+
 runCommand(() => {
   const inScope = scopeOf(process.argv.slice(2));
   const { course, media, placeOf } = compileCourse(CONTENT_DIR);
-  const tiles = [...allWords(course), ...allGroups(course)].flatMap((item): Tile[] => {
+  const tileOf = (item: Word | QuestionGroup): Tile[] => {
     const drawing = media.get(item.image ?? '');
-    if (!inScope(placeOf(item)) || (drawing?.kind !== 'emoji' && drawing?.kind !== 'scene'))
-      return [];
-    const statements = ('questions' in item ? item.questions : []).flatMap(
-      ({ options, answerIndex }) =>
-        options.map(
-          (option, index) => `${LETTERS[index]}${index === answerIndex ? '*' : '.'} ${option}`,
-        ),
-    );
-    return [{ id: item.id, drawing, captions: [item.id, ...statements] }];
-  });
+    if (drawing?.kind !== 'emoji' && drawing?.kind !== 'scene') return [];
+    const statements = 'questions' in item ? item.questions.flatMap(statementsOf) : [];
+    return inScope(placeOf(item))
+      ? [{ id: item.id, drawing, captions: [item.id, ...statements] }]
+      : [];
+  };
+  const series = [
+    { name: 'words', tiles: allWords(course).flatMap(tileOf), columns: 6, rows: 6 },
+    { name: 'part1', tiles: allGroups(course).flatMap(tileOf), columns: 3, rows: 2 },
+  ];
 
   mkdirSync(FOLDER, { recursive: true });
-  for (const [kind, { columns, size }] of Object.entries(GRIDS)) {
-    const waiting = tiles.filter(({ drawing }) => drawing.kind === kind);
-    while (waiting[0]) {
-      const path = join(FOLDER, `${kind}-${waiting[0].id}.png`);
-      writeFileSync(path, sheetPng(waiting.splice(0, size), columns));
+  for (const { name, tiles, columns, rows } of series) {
+    while (tiles[0]) {
+      const path = join(FOLDER, `${name}-${tiles[0].id}.png`);
+      writeFileSync(path, sheetPng(tiles.splice(0, columns * rows), columns));
       console.log(path);
     }
   }

@@ -7,4 +7,4 @@ items:
   - { prop: chair, at: [133, 510], color: orange, count: 2, step: [160, 0] }
   - { prop: chair, at: [146, 480], color: green, count: 2, step: [160, 0] }
   - { prop: chair, at: [159, 450], color: red, count: 2, step: [160, 0] }
-  - { prop: table, at: [560, 565] }
+  - { prop: table, at: [560, 565], color: slate }

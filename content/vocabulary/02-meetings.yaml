@@ -155,7 +155,7 @@ words:
     pos: noun
     ipa: pɑːrˈtɪsəpənt
     meaning: { en: someone who joins in an activity, vi: người tham gia }
-    picture: [woman-raising-hand, man-raising-hand, name-badge]
+    picture: [woman-raising-hand, man-raising-hand, identification-card]
     usage:
       en: Both noun and verb take "in", as in "a participant in the study". Part 5 often contrasts the person, "participant", with the uncountable "participation".
       vi: Cả danh từ lẫn động từ đều đi với "in", như "a participant in the study". Part 5 hay yêu cầu phân biệt "participant" (người, đếm được) với "participation" (sự tham gia, không đếm được).

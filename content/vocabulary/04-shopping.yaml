@@ -103,7 +103,7 @@ words:
     pos: noun
     ipa: kæˈʃɪr
     meaning: { en: a worker who takes payments in a store, vi: nhân viên thu ngân }
-    picture: [woman-tipping-hand, dollar-banknote, convenience-store]
+    scene: word-cashier
     usage:
       en: Stress the second syllable. The cashier is the person, the "cash register" is the machine, and the "checkout" is the place.
       vi: Trọng âm rơi vào âm tiết thứ hai. "Cashier" là người thu ngân, "cash register" là máy tính tiền, còn "checkout" là quầy thanh toán.
@@ -127,7 +127,7 @@ words:
     pos: noun
     ipa: aɪl
     meaning: { en: a passage between rows of shelves or seats, vi: lối đi giữa các dãy kệ hoặc ghế }
-    picture: [shopping-cart, footprints, canned-food]
+    scene: word-aisle
     usage:
       en: The s is silent, so it sounds like "I'll". With a number it takes no article, as in "in aisle six".
       vi: Chữ s không phát âm nên từ này nghe giống "I'll". Khi đi với số thì không dùng mạo từ, như "in aisle six" (ở dãy số sáu).
@@ -247,7 +247,7 @@ words:
     pos: noun
     ipa: ˈmɜːrtʃəndaɪz
     meaning: { en: all the goods that a store sells, vi: hàng hóa }
-    picture: [department-store, t-shirt, running-shoe]
+    picture: [t-shirt, running-shoe, handbag]
     usage:
       en: It is uncountable and takes a singular verb. Part 1 often uses it for any goods in a store, as in "Some merchandise is on display".
       vi: Đây là danh từ không đếm được, không thêm -s và đi với động từ số ít. Part 1 hay dùng từ này để gọi chung hàng trong tiệm, như "Some merchandise is on display".

@@ -254,7 +254,7 @@ words:
     pos: preposition
     ipa: rɪˈɡɑːrdɪŋ
     meaning: { en: on the subject of, vi: 'về việc, liên quan đến' }
-    picture: [envelope, link, page-facing-up]
+    picture: [link, envelope, page-facing-up]
     usage:
       en: It is a formal "about" and takes a noun directly. Never write "regarding to"; that mixes it up with "with regard to".
       vi: Đây là cách nói trang trọng của "about", theo sau là danh từ. Đừng viết "regarding to"; lỗi này do lẫn với cụm "with regard to".

@@ -244,7 +244,7 @@ words:
     pos: adjective
     ipa: dəˈmestɪk
     meaning: { en: within one country, vi: 'nội địa, trong nước' }
-    picture: [small-airplane, house, map-of-japan]
+    picture: [small-airplane, house, round-pushpin]
     usage:
       en: It is the opposite of "international" or "foreign", as in "domestic flights". It can also refer to the home, as in "domestic appliances".
       vi: Trái nghĩa với "international" hoặc "foreign", như "domestic flights". Từ này còn có nghĩa thuộc về gia đình, như "domestic appliances" (đồ gia dụng).

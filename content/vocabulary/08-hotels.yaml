@@ -149,7 +149,7 @@ words:
     pos: noun
     ipa: ˈɑːkjəpənsi
     meaning: { en: how full a hotel or building is, vi: mức lấp đầy phòng }
-    picture: [hotel, bar-chart, person-in-bed]
+    picture: [person-in-bed, hotel, bar-chart]
     usage:
       en: Hotels report their "occupancy rate". A price "based on double occupancy" assumes that two people share the room.
       vi: Cụm "occupancy rate" là công suất phòng của khách sạn. Giá "based on double occupancy" là giá tính cho hai người ở chung một phòng.
@@ -178,7 +178,7 @@ words:
     pos: adjective
     ipa: ˈspeɪʃəs
     meaning: { en: large and easy to move around in, vi: rộng rãi }
-    picture: [couch-and-lamp, left-right-arrow, window]
+    picture: [left-right-arrow, couch-and-lamp, window]
     usage:
       en: Use it for rooms, homes and the inside of cars. "Wide" measures only from side to side, as in "a wide street".
       vi: Dùng cho phòng, nhà và khoang xe. "Phòng rộng" nên nói là "a spacious room"; "wide" chỉ nói về bề ngang, như "a wide street".

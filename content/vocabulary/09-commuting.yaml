@@ -4,7 +4,7 @@ words:
     pos: verb
     ipa: kəˈmjuːt
     meaning: { en: to travel regularly between home and work, vi: đi lại giữa nhà và chỗ làm }
-    picture: [house, motor-scooter, office-building]
+    picture: [motor-scooter, house, office-building]
     usage:
       en: You commute "to" work "by" bus or train. It is also a noun for the trip itself, as in "a long commute".
       vi: Dùng "commute to work by bus/train". Từ này cũng là danh từ chỉ quãng đường đi làm, như "a long commute".
@@ -126,7 +126,7 @@ words:
     pos: noun
     ipa: kənˈdʒestʃən
     meaning: { en: the state of being blocked by too much traffic, vi: sự ùn tắc }
-    picture: [automobile, taxi, snail]
+    scene: word-congestion
     usage:
       en: It is uncountable, so say "heavy congestion" but "a traffic jam". Cities try to "ease" or "reduce" it.
       vi: Đây là danh từ không đếm được, nên nói "heavy congestion" nhưng "a traffic jam". Giảm ùn tắc là "ease" hoặc "reduce congestion".
@@ -201,7 +201,7 @@ words:
     pos: noun
     ipa: ˌɪntərˈsekʃən
     meaning: { en: a place where streets cross, vi: 'giao lộ, ngã tư' }
-    picture: [plus, stop-sign, oncoming-automobile]
+    scene: word-intersection
     usage:
       en: Give a location with "at the intersection of A and B". In conversation, people also say "at the corner of".
       vi: Để chỉ vị trí, dùng "at the intersection of A and B". Trong hội thoại, người ta cũng nói "at the corner of".

@@ -222,7 +222,7 @@ words:
     pos: verb
     ipa: rɪˈmaɪnd
     meaning: { en: to help someone remember, vi: nhắc nhở }
-    picture: [bell, thought-balloon, index-pointing-up]
+    picture: [bell, spiral-calendar, index-pointing-up]
     usage:
       en: It needs a person after it, as in "remind me to call" or "remind staff of the rule". You "remember" something yourself but "remind" someone else.
       vi: Sau từ này phải có người được nhắc, như "remind me to call" hay "remind staff of the rule". Tự mình nhớ là "remember", nhắc người khác là "remind".

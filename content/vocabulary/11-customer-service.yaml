@@ -177,7 +177,7 @@ words:
     pos: noun
     ipa: ˌreprɪˈzentətɪv
     meaning: { en: a person who speaks or acts for a company, vi: nhân viên đại diện }
-    picture: [office-worker, headphone, name-badge]
+    picture: [office-worker, telephone-receiver, identification-card]
     usage:
       en: It ends in -ive like an adjective, but here it is a countable noun, a common trap in Part 5. In speech it is shortened to "rep".
       vi: Có đuôi -ive giống tính từ nhưng ở đây là danh từ đếm được, một bẫy quen thuộc của Part 5. Khi nói, người ta hay rút gọn thành "rep".

@@ -225,7 +225,7 @@ words:
     pos: noun
     ipa: ˈkɑːrtən
     meaning: { en: a container made of cardboard, vi: 'thùng các-tông, hộp giấy' }
-    picture: [beverage-box, package]
+    picture: [package, beverage-box]
     usage:
       en: A carton is the container, as in "a carton of milk". The material is "cardboard", so say "a cardboard box", not "a carton box".
       vi: Từ "carton" chỉ cái hộp, cái thùng, như "a carton of milk". Chất liệu bìa các-tông là "cardboard", nên nói "a cardboard box" thay vì "a carton box".

@@ -4,7 +4,7 @@ words:
     pos: noun
     ipa: ˈwɜːrkʃɑːp
     meaning: { en: a short class in which a group learns by doing activities, vi: buổi tập huấn }
-    picture: [busts-in-silhouette, light-bulb, scissors]
+    picture: [teacher, busts-in-silhouette, light-bulb]
     usage:
       en: You "attend" or "lead" a workshop "on" a subject. In Part 1 the word can also mean a room where things are made or repaired.
       vi: Dùng "attend/lead a workshop on" + chủ đề (dự hoặc hướng dẫn buổi tập huấn về). Trong Part 1, từ này còn có thể chỉ xưởng chế tác, sửa chữa.

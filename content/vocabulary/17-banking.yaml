@@ -106,7 +106,7 @@ words:
     pos: noun
     ipa: loʊn
     meaning: { en: a sum of money that is lent for any purpose, vi: khoản vay }
-    picture: [bank, handshake, money-bag]
+    picture: [money-bag, handshake, bank]
     usage:
       en: You "apply for" a loan, "take out" the loan and finally "pay it off". As a verb, "loan" means to lend, never to borrow.
       vi: >-
@@ -131,7 +131,7 @@ words:
     pos: noun
     ipa: ˈɪntrəst
     meaning: { en: the extra money paid on a debt or earned on savings, vi: tiền lãi }
-    picture: [bank, plus, coin]
+    picture: [coin, plus, chart-increasing]
     usage:
       en: In this sense it is uncountable. You "earn" or "pay" interest "on" a sum; "interest in" something is curiosity. What a business gains from sales is "profit".
       vi: >-

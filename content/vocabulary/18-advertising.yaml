@@ -59,7 +59,7 @@ words:
     pos: noun
     ipa: brænd
     meaning: { en: the name under which a company sells its products, vi: 'thương hiệu, nhãn hiệu' }
-    picture: [trade-mark, running-shoe, label]
+    picture: [running-shoe, trade-mark, label]
     usage:
       en: Say "a brand of" coffee or shampoo; for cars, the usual word is "make". "Brand-new" simply means completely new.
       vi: Dùng "a brand of" + mặt hàng như cà phê, dầu gội; với ô tô, người ta hay dùng "make". "Brand-new" nghĩa là mới tinh chứ không phải "thương hiệu mới".
@@ -206,7 +206,7 @@ words:
     pos: noun
     ipa: ˈbɪlbɔːrd
     meaning: { en: a very large outdoor sign that promotes something, vi: biển quảng cáo lớn ngoài trời }
-    picture: [placard, motorway, automobile]
+    scene: word-billboard
     usage:
       en: An advertisement is "on" a billboard, usually beside a road. The small board for notices in an office is a "bulletin board".
       vi: Quảng cáo nằm "on a billboard", thường ở ven đường. Đừng nhầm với "bulletin board", là bảng tin nhỏ để ghim thông báo trong văn phòng.

@@ -76,7 +76,7 @@ words:
     pos: noun
     ipa: buːθ
     meaning: { en: a small area where a company shows its products at a fair, vi: gian hàng }
-    picture: [circus-tent, person-tipping-hand, placard]
+    scene: word-booth
     usage:
       en: Companies "reserve" and "set up" a booth, and invite visitors to "stop by". In a restaurant, a booth is a table between two high-backed benches.
       vi: >-
@@ -101,7 +101,7 @@ words:
     pos: noun
     ipa: bædʒ
     meaning: { en: a card that you wear to show who you are, vi: 'thẻ đeo, phù hiệu' }
-    picture: [name-badge, necktie]
+    picture: [identification-card, necktie]
     usage:
       en: You "wear" a badge and "show" or "scan" it at the door. The exam often paraphrases it as "identification". Say the final /dʒ/, or it will sound like "bad".
       vi: Đeo thẻ là "wear a badge", quét thẻ là "scan a badge". Đề thi hay diễn đạt lại bằng "identification". Bạn nhớ bật âm cuối /dʒ/, nếu không sẽ nghe thành "bad".
@@ -150,7 +150,7 @@ words:
     pos: verb
     ipa: hoʊst
     meaning: { en: to provide the place for an event and welcome its guests, vi: 'đăng cai, làm chủ nhà' }
-    picture: [cityscape, open-hands, crossed-flags]
+    picture: [stadium, open-hands, party-popper]
     usage:
       en: >-
         The subject is the city, company or person that receives the guests: "Seoul will host the forum". In a Part 4 broadcast, the "host" is the presenter.
@@ -227,7 +227,7 @@ words:
     pos: noun
     ipa: ˌɔːdɪˈtɔːriəm
     meaning: { en: a large room with a stage and rows of seats, vi: 'hội trường, khán phòng' }
-    picture: [seat, performing-arts, studio-microphone]
+    scene: word-auditorium
     usage:
       en: >-
         It shares "audi-", meaning to hear, with "audience". Its size is given with the verb "seat": "The auditorium seats 500".
@@ -278,7 +278,7 @@ words:
     pos: noun
     ipa: ˈpænəl
     meaning: { en: a small group of experts who discuss or judge something in public, vi: 'nhóm chuyên gia tọa đàm, ban giám khảo' }
-    picture: [woman-scientist, microphone, man-office-worker]
+    scene: word-panel
     usage:
       en: Say "a panel of experts" or "a panel of judges"; a member is "on" the panel. The word also means a flat board, as in "solar panel".
       vi: Hay gặp trong "a panel of experts/judges"; là thành viên thì dùng "on the panel". Từ này còn có nghĩa là tấm, bảng, như "solar panel" (tấm pin mặt trời).

@@ -154,7 +154,7 @@ words:
     pos: noun
     ipa: ˈrezɪdənt
     meaning: { en: a person who lives in a particular building or town, vi: cư dân }
-    picture: [houses, woman, waving-hand]
+    picture: [woman, houses, waving-hand]
     usage:
       en: Say "a resident of" a place, whether the person owns or rents. "Residents" are people and a "residence" is a home; they sound almost the same.
       vi: Dùng "a resident of" + nơi ở, bất kể người đó là chủ hay đi thuê. "Residents" (các cư dân) và "residence" (nơi ở) đọc gần như nhau, nên khi nghe bạn phải dựa vào ngữ cảnh.
@@ -207,7 +207,7 @@ words:
     pos: noun
     ipa: rent
     meaning: { en: the money paid each month to use a home or an office, vi: tiền thuê nhà }
-    picture: [house, dollar-banknote, tear-off-calendar]
+    picture: [dollar-banknote, house, spiral-calendar]
     usage:
       en: Rent is "due" on a certain day, and an available home is "for rent". In American English you "rent" a home or a car but "hire" a person.
       vi: >-
@@ -232,7 +232,7 @@ words:
     pos: verb
     ipa: ˌriːˈloʊkeɪt
     meaning: { en: to move to a new place to live or work, vi: 'chuyển đến nơi khác, di dời' }
-    picture: [house, delivery-truck, cityscape]
+    picture: [delivery-truck, house, cityscape]
     usage:
       en: People and businesses relocate "to" a new place. It is a formal word for "move", and the exam often swaps one for the other.
       vi: Dùng "relocate to" + nơi mới, cho cả người lẫn doanh nghiệp. Đây là cách nói trang trọng của "move", và đề thi thường dùng từ này để thay cho từ kia.
@@ -282,7 +282,7 @@ words:
     pos: noun
     ipa: ˈriːl ɪˌsteɪt
     meaning: { en: 'land and buildings in general, or the business of selling them', vi: 'bất động sản, ngành địa ốc' }
-    picture: [houses, placard, heavy-dollar-sign]
+    picture: [cityscape, houses, heavy-dollar-sign]
     usage:
       en: It is uncountable, so never say "a real estate"; one house is "a property". A speaker who offers to show apartments probably works at a real estate agency.
       vi: Từ này không đếm được nên không nói "a real estate"; một căn nhà cụ thể là "a property". Người nói đề nghị dẫn đi xem căn hộ thì nhiều khả năng làm ở "real estate agency".

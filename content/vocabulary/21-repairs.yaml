@@ -154,7 +154,7 @@ words:
     pos: noun
     ipa: əˈplaɪəns
     meaning: { en: 'a machine used in the home, such as a stove or a washer', vi: đồ điện gia dụng }
-    picture: [electric-plug, cooking, house]
+    scene: word-appliance
     usage:
       en: It is countable and often follows "household" or "kitchen". When a talk mentions a refrigerator or a microwave, the right answer may say only "an appliance".
       vi: Danh từ đếm được, hay đứng sau "household" hoặc "kitchen". Khi bài nghe nhắc đến tủ lạnh hay lò vi sóng, đáp án đúng có thể chỉ ghi chung là "an appliance".

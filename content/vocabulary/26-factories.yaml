@@ -106,7 +106,7 @@ words:
     pos: verb
     ipa: ˈɑːpəreɪt
     meaning: { en: to control a machine and make it work, vi: 'vận hành, điều khiển' }
-    picture: [woman-factory-worker, control-knobs, joystick]
+    picture: [joystick, woman-factory-worker, control-knobs]
     usage:
       en: >-
         "Operating a machine" is a favorite Part 1 phrase. With no object, it means to run or do business, as in "The ferry operates daily".
@@ -137,7 +137,7 @@ words:
     pos: noun
     ipa: ˈaʊtpʊt
     meaning: { en: the amount that a factory actually makes, vi: sản lượng }
-    picture: [factory, outbox-tray, package]
+    picture: [package, factory, outbox-tray]
     usage:
       en: It is usually uncountable and goes with "increase", "double" or "fall". Output is what a factory really makes; "capacity" is the most that it could make.
       vi: Thường không đếm được, hay đi với "increase", "double", "fall". "Output" là lượng hàng thực tế làm ra, còn "capacity" là mức tối đa có thể làm được.
@@ -287,7 +287,7 @@ words:
     pos: adjective
     ipa: ɪˈfɪʃənt
     meaning: { en: working well without wasting time or energy, vi: 'có hiệu suất cao, ít hao phí' }
-    picture: [gear, stopwatch, check-mark-button]
+    picture: [stopwatch, gear, check-mark-button]
     usage:
       en: Something "efficient" wastes little time, money or energy; something "effective" gets the result you want. Part 5 often tests "efficient" against "efficiently".
       vi: >-

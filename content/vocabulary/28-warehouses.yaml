@@ -4,7 +4,7 @@ words:
     pos: noun
     ipa: ˈwerhaʊs
     meaning: { en: a large building where goods are kept, vi: nhà kho }
-    picture: [department-store, package, articulated-lorry]
+    scene: word-warehouse
     usage:
       en: Goods are kept "in" a warehouse and shipped "from" it. If speakers mention boxes, forklifts and a loading dock, they most likely work in one.
       vi: Hàng được cất "in a warehouse" và gửi đi "from a warehouse". Nếu bài nghe nhắc đến thùng hàng, xe nâng và "loading dock", nhiều khả năng người nói đang làm ở nhà kho.
@@ -29,7 +29,7 @@ words:
     ipa: ˈɪnvəntɔːri
     say: { inventory: ih1 n v ah0 n t ao2 r iy0 }
     meaning: { en: all the goods that a business has in stock, vi: hàng tồn kho }
-    picture: [clipboard, package, abacus]
+    scene: word-inventory
     usage:
       en: It means the stock itself or a list of it. To "take inventory" or "do inventory" is to count everything. Stress the first syllable.
       vi: Từ này chỉ lượng hàng đang có trong kho hoặc bản kê số hàng đó. "Take inventory" hay "do inventory" là kiểm kê. Trọng âm rơi vào âm tiết đầu.
@@ -77,7 +77,7 @@ words:
     pos: verb
     ipa: loʊd
     meaning: { en: to put goods onto a vehicle, vi: 'chất hàng lên (xe, tàu)' }
-    picture: [package, right-arrow-curving-up, pickup-truck]
+    scene: word-load
     usage:
       en: You "load boxes onto a truck" or "load a truck with boxes". In Part 1, "boxes are being loaded" is true only if someone is doing it in the picture.
       vi: >-
@@ -102,7 +102,7 @@ words:
     pos: verb
     ipa: stæk
     meaning: { en: to put things neatly one on top of another, vi: xếp chồng }
-    picture: [books, package, up-arrow]
+    scene: word-stack
     usage:
       en: Part 1 often says "boxes are stacked" or "chairs have been stacked". Both describe a neat pile, and nobody needs to be in the picture.
       vi: Part 1 hay có câu "boxes are stacked" hoặc "chairs have been stacked". Cả hai tả đồ vật đã được xếp chồng sẵn, nên trong ảnh không cần có người.
@@ -126,7 +126,7 @@ words:
     pos: noun
     ipa: ˈfɔːrklɪft
     meaning: { en: a small vehicle that raises and moves heavy goods, vi: xe nâng }
-    picture: [tractor, up-arrow, package]
+    scene: word-forklift
     usage:
       en: The name comes from the two "forks" that "lift" the goods. You "drive" or "operate" a forklift, and the wooden base that it picks up is a "pallet".
       vi: Từ này ghép từ "fork" (càng nâng giống cái nĩa) và "lift" (nâng). Đi với "drive" hoặc "operate". Tấm gỗ kê hàng mà xe nhấc lên gọi là "pallet".
@@ -150,7 +150,7 @@ words:
     pos: noun
     ipa: kreɪt
     meaning: { en: a strong wooden or plastic box for carrying goods, vi: 'thùng gỗ, sọt, két' }
-    picture: [wood, package, red-apple]
+    scene: word-crate
     usage:
       en: A crate is made of wood or hard plastic, while a "carton" is cardboard. Say "a crate of" apples or bottles. It has one syllable, unlike "create".
       vi: >-
@@ -175,7 +175,7 @@ words:
     pos: noun
     ipa: ˈʃɔːrtɪdʒ
     meaning: { en: a situation in which there is not enough of something, vi: sự thiếu hụt }
-    picture: [low-battery, package, worried-face]
+    picture: [package, chart-decreasing, worried-face]
     usage:
       en: Say "a shortage of parts" or "a parts shortage". In conversation, people say "we're short on" or "we're running low on" something.
       vi: Nói "a shortage of parts" hoặc "a parts shortage". Trong hội thoại, người ta thường nói "we're short on" hoặc "we're running low on" (sắp hết) với cùng ý.
@@ -199,7 +199,7 @@ words:
     pos: noun
     ipa: ˈsɜːrplʌs
     meaning: { en: an amount that is more than what is needed, vi: lượng dư thừa }
-    picture: [package, plus, sheaf-of-rice]
+    picture: [sheaf-of-rice, plus, package]
     usage:
       en: >-
         "A surplus of" something is the opposite of "a shortage of" it. The word can also go before a noun, as in "surplus stock", meaning "extra".

@@ -255,7 +255,7 @@ words:
     pos: adjective
     ipa: ˈslɪpəri
     meaning: { en: so wet or smooth that it is easy to fall on, vi: trơn trượt }
-    picture: [droplet, banana, mans-shoe]
+    picture: [banana, droplet, mans-shoe]
     usage:
       en: >-
         It describes the surface, not the person: a floor "is slippery", and a person "slips" on it. Signs often say "Slippery when wet".

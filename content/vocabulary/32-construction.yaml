@@ -4,7 +4,7 @@ words:
     pos: verb
     ipa: kənˈstrʌkt
     meaning: { en: to build something large, vi: xây dựng }
-    picture: [building-construction, brick, office-building]
+    picture: [brick, building-construction, office-building]
     usage:
       en: It is a formal word for "build" and is often passive. In Part 1, "is being constructed" and "is under construction" both describe an unfinished building.
       vi: Trang trọng hơn "build" và hay dùng ở thể bị động. Ở Part 1, "is being constructed" và "is under construction" đều tả một công trình đang xây dở.
@@ -77,7 +77,7 @@ words:
     pos: noun
     ipa: ˈbluːprɪnt
     meaning: { en: a detailed drawing that shows how to build something, vi: bản vẽ thiết kế }
-    picture: [scroll, straight-ruler, blue-square]
+    scene: word-blueprint
     usage:
       en: Say "the blueprints for" a building; the plural is common. In business news, "a blueprint for growth" is a detailed plan of action.
       vi: Nói "the blueprints for" + công trình, thường ở số nhiều. Trong tin kinh doanh, "a blueprint for growth" là kế hoạch chi tiết để tăng trưởng.
@@ -151,7 +151,7 @@ words:
     pos: noun
     ipa: saɪt
     meaning: { en: a piece of land where something is built, vi: 'công trường, khu đất xây dựng' }
-    picture: [construction, round-pushpin, tractor]
+    picture: [building-construction, round-pushpin, construction]
     usage:
       en: >-
         "On site" means at the place itself, and "off site" means somewhere else. The word sounds exactly like "sight" and "cite".
@@ -204,7 +204,7 @@ words:
     pos: noun
     ipa: ˈskæfəldɪŋ
     meaning: { en: a frame of poles and boards for builders to stand on, vi: giàn giáo }
-    picture: [ladder, office-building, man-construction-worker]
+    scene: word-scaffolding
     usage:
       en: It is uncountable, so never say "a scaffolding". In Part 1, listen for "Scaffolding has been erected", which means that it has been put up.
       vi: Là danh từ không đếm được, không nói "a scaffolding". Ở Part 1, hãy để ý câu "Scaffolding has been erected" (giàn giáo đã được dựng lên).

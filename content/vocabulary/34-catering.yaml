@@ -102,7 +102,7 @@ words:
     ipa: bəˈfeɪ
     say: { buffet: b ah0 f ey1 }
     meaning: { en: a meal at which people serve themselves, vi: tiệc tự chọn }
-    picture: [curry-rice, green-salad, fried-shrimp]
+    scene: word-buffet
     usage:
       en: The "t" is silent and the last syllable rhymes with "day". The opposite is a "sit-down" or "plated" meal, which servers bring to you.
       vi: Chữ "t" câm, âm cuối được nhấn và vần với "day", khác cách đọc "búp-phê" của người Việt. Tiệc phục vụ tại bàn là "sit-down meal" hoặc "plated meal".
@@ -250,7 +250,7 @@ words:
     pos: noun
     ipa: ˈplætər
     meaning: { en: a large flat dish for serving food, vi: 'đĩa lớn, khay bày thức ăn' }
-    picture: [cheese-wedge, grapes, sandwich]
+    scene: word-platter
     usage:
       en: A platter is shared, while a "plate" is for one person. On order forms, the word includes the food, as in "two sandwich platters".
       vi: >-

@@ -204,7 +204,7 @@ words:
     pos: noun
     ipa: ˈpɔːrtrət
     meaning: { en: a painting or photograph of a person, vi: bức chân dung }
-    picture: [framed-picture, old-woman, paintbrush]
+    scene: word-portrait
     usage:
       en: A portrait "of" someone shows that person, while a portrait "by" someone is that artist's work. A picture of the countryside is a "landscape".
       vi: >-

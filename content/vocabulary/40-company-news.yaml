@@ -101,7 +101,7 @@ words:
     pos: noun
     ipa: bræntʃ
     meaning: { en: a local office or store of a larger business, vi: chi nhánh }
-    picture: [deciduous-tree, bank, round-pushpin]
+    picture: [bank, deciduous-tree, round-pushpin]
     usage:
       en: Banks, libraries, and stores have branches, and the exam often calls one a "location". In Part 1, the word usually means part of a tree.
       vi: Dùng cho ngân hàng, thư viện, cửa hàng; đề thi hay thay bằng "location". Ở Part 1, "branch" thường có nghĩa là cành cây.
@@ -223,7 +223,7 @@ words:
     pos: verb
     ipa: ˌriːˈstrʌktʃər
     meaning: { en: to organize a company in a new way, vi: tái cơ cấu }
-    picture: [office-building, shuffle-tracks-button, puzzle-piece]
+    picture: [shuffle-tracks-button, office-building, puzzle-piece]
     usage:
       en: It is used for companies, departments, and debts, and the usual paraphrase is "reorganize". To build something again is to "reconstruct" it.
       vi: Dùng cho công ty, phòng ban, khoản nợ; từ đồng nghĩa hay gặp là "reorganize". Đừng nhầm với "reconstruct" (xây dựng lại công trình).
@@ -271,7 +271,7 @@ words:
     pos: noun
     ipa: ˈpɑːrtnərʃɪp
     meaning: { en: an arrangement in which separate businesses work together, vi: 'quan hệ đối tác, sự hợp tác' }
-    picture: [factory, handshake, department-store]
+    picture: [handshake, factory, department-store]
     usage:
       en: Companies "form" or "enter into" a partnership, and then work "in partnership with" each other. Unlike in a merger, they stay separate.
       vi: Dùng "form/enter into a partnership" và "in partnership with" (hợp tác với). Khác với "merger", hai bên vẫn là hai công ty riêng.

@@ -244,7 +244,7 @@ words:
     pos: noun
     ipa: sɔɪl
     meaning: { en: "the top layer of earth, in which plants grow", vi: đất trồng }
-    picture: [worm, seedling, brown-square]
+    scene: word-soil
     usage:
       en: '"Soil" is the material that plants grow in, "land" is an area that you can own, and "the ground" is the surface you walk on.'
       vi: Tiếng Việt đều gọi là "đất", nhưng "soil" là lớp đất để trồng cây, "land" là khu đất có thể mua bán, còn "the ground" là mặt đất.

@@ -124,7 +124,7 @@ words:
     pos: noun
     ipa: ˈpenəlti
     meaning: { en: a punishment for breaking a rule, vi: "hình phạt, tiền phạt" }
-    picture: [police-officer, receipt, money-with-wings]
+    picture: [money-with-wings, police-officer, receipt]
     usage:
       en: You "pay" or "face" a penalty "for" something, and an authority "imposes" one. "Cancel without penalty" means that canceling costs nothing.
       vi: Người vi phạm "pay/face a penalty for", còn cơ quan chức năng "impose a penalty" (xử phạt). "Cancel without penalty" nghĩa là được hủy mà không mất phí.

@@ -76,7 +76,7 @@ words:
     pos: adjective
     ipa: koʊˈɑːpərətɪv
     meaning: { en: willing to work with others and do what is asked, vi: sẵn lòng hợp tác }
-    picture: [people-hugging, puzzle-piece, gear]
+    picture: [handshake, puzzle-piece, smiling-face-with-smiling-eyes]
     usage:
       en: 'It describes a person who helps rather than resists. Notices that ask people to follow a rule often end with the noun: "Thank you for your cooperation".'
       vi: 'Chỉ người sẵn lòng phối hợp, không gây khó dễ. Các thông báo nhắc nhở thường kết thúc bằng dạng danh từ: "Thank you for your cooperation".'
@@ -225,7 +225,7 @@ words:
     pos: noun
     ipa: ˈætətuːd
     meaning: { en: the way someone thinks and feels about something, vi: thái độ }
-    picture: [slightly-smiling-face, thought-balloon, slightly-frowning-face]
+    picture: [slightly-smiling-face, brain, slightly-frowning-face]
     usage:
       en: You have a "positive" or "negative" attitude "toward" something. Watch for the look-alikes "aptitude" (natural ability) and "altitude" (height).
       vi: Nói "a positive/negative attitude toward" + điều gì. Hãy cẩn thận với hai từ trông rất giống là "aptitude" (năng khiếu) và "altitude" (độ cao).

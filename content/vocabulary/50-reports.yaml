@@ -202,7 +202,7 @@ words:
     pos: verb
     ipa: kəmˈper
     meaning: { en: to look at how things are alike or different, vi: so sánh }
-    picture: [red-apple, left-right-arrow, green-apple]
+    picture: [balance-scale, red-apple, green-apple]
     usage:
       en: Use "compare A with B" or "A to B". Reports often use the -ed form to bring in a second number, as in "compared with last year", not "comparing with".
       vi: Dùng "compare A with/to B". "So với năm ngoái" là "compared with last year", ở dạng -ed; người Việt hay viết sai thành "compare with" hoặc "comparing with".

@@ -5,8 +5,8 @@ import type { Headword } from '../media/source';
 import { exampleSpeech, headwordSpeech } from '../media/speech-plan';
 import type { Compilation } from './compilation';
 import type { Place } from './fault';
-import { idOfPath, listOf, localized, retired, retirement, say, text } from './fields';
-import { ownMedia } from './media-refs';
+import { idOfPath, listOf, localized, retired, retirement, say, slug, text } from './fields';
+import { ownMedia, sceneMedia } from './media-refs';
 import { gapSentence } from './question-schemas';
 import { toAscii } from './text';
 
@@ -27,13 +27,17 @@ const wordSchema = exampleSchema
     ipa: text.regex(/^[^/[\]]*$/, 'write it without slashes or brackets'),
     meaning: localized,
     picture: z.array(emoji).max(3).default([]),
+    scene: slug.optional(),
     photo: text.optional(),
     recording: text.optional(),
     usage: localized,
     family: z.array(exampleSchema.extend({ form: text, pos, meaning: text })).min(1),
     gap: z.strictObject({ sentence: gapSentence, distractors: listOf(text, 3) }),
   })
-  .refine(({ picture, photo }) => picture.length > 0 || photo, 'needs a "picture" or a "photo"');
+  .refine(
+    ({ picture, scene, photo }) => picture.length > 0 || scene || photo,
+    'needs a "picture", a "scene" or a "photo"',
+  );
 
 const topicSchema = z.strictObject({
   title: localized,
@@ -59,6 +63,7 @@ function buildWord(compilation: Compilation, source: z.infer<typeof wordSchema>,
   compilation.claim('headword', id, place.at('word'));
   const image =
     ownMedia(compilation, 'photo', source.photo, place.at('photo')) ??
+    sceneMedia(compilation, source.scene, place.at('scene')) ??
     compilation.addMedia({ kind: 'emoji', names: source.picture }, place.at('picture'));
   const audio =
     ownMedia(compilation, 'recording', source.recording, place.at('recording')) ??
