@@ -89,23 +89,23 @@ questions:
         "Had the cooling tank been serviced" là đảo ngữ của câu điều kiện loại 3, nên vế kết quả dùng "would not have lost". Bị động "would not have been lost" không nhận tân ngữ "milk". "Did not lose" kể một việc có thật, còn "had not lost" là dạng của vế điều kiện.
   - id: cp3-p5-09
     prompt: During the morning rush hour, buses on the Palmer Avenue line run more ____ than at midday.
-    options: [lately, frequently, nearly, entirely]
+    options: [lately, frequently, nearly, absolutely]
     answer: B
     skill: vocabulary
     difficulty: medium
     explanation:
       en: >-
-        Buses that "run more frequently" come more often. "Lately" means recently, not behind schedule. "Nearly" (almost) and "entirely" (completely) cannot describe how buses run.
+        Buses that "run more frequently" come more often. "Lately" means recently, not behind schedule. "Nearly" (almost) and "absolutely" (completely) cannot describe how buses run.
       vi: >-
-        "Run more frequently" là xe chạy dày chuyến hơn. "Lately" nghĩa là gần đây chứ không phải muộn. "Nearly" (gần như) và "entirely" (hoàn toàn) không mô tả được việc xe chạy thế nào.
+        "Run more frequently" là xe chạy dày chuyến hơn. "Lately" nghĩa là gần đây chứ không phải muộn. "Nearly" (gần như) và "absolutely" (hoàn toàn) không mô tả được việc xe chạy thế nào.
   - id: cp3-p5-10
     prompt: Demand for recycled aluminum has ____ supply for three consecutive years, driving scrap prices to new highs.
-    options: [outstripped, excelled, escalated, overflowed]
+    options: [outstripped, excelled, escalated, predominated]
     answer: A
     skill: vocabulary
     difficulty: hard
     explanation:
       en: >-
-        Demand has "outstripped supply" when it has grown larger than supply, which raises prices. "Excelled" resembles "exceeded" but is about doing something well. "Escalated" means rose or intensified and compares nothing, and "overflowed" describes a liquid or a container.
+        Demand has "outstripped supply" when it has grown larger than supply, which raises prices. "Excelled" resembles "exceeded" but is about doing something well. "Escalated" means rose or intensified and compares nothing, and "predominated" takes no object.
       vi: >-
-        "Demand has outstripped supply" nghĩa là cầu đã vượt cung, vì thế giá mới tăng. "Excelled" trông giống "exceeded" nhưng nghĩa là làm xuất sắc. "Escalated" (leo thang) không mang ý so sánh hai lượng, còn "overflowed" (tràn) dùng cho chất lỏng hoặc vật chứa.
+        "Demand has outstripped supply" nghĩa là cầu đã vượt cung, vì thế giá mới tăng. "Excelled" trông giống "exceeded" nhưng nghĩa là làm xuất sắc. "Escalated" (leo thang) không mang ý so sánh hai lượng, còn "predominated" (chiếm ưu thế) không có tân ngữ.
