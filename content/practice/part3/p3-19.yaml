@@ -1,7 +1,7 @@
 groups:
   - script:
       - woman2: Leon, I'm about to send in the lab's monthly supply order. Could you look it over?
-      - man: Sure. The gloves and the test tubes are fine. But we'll need twice as many safety glasses. We have six university students starting their summer internships on the first.
+      - man: Sure. The gloves and the test tubes are fine. But we'll need twice as many safety glasses. We have four university students starting their summer internships on the first.
       - woman2: I'd forgotten about that. Will they need lab coats as well?
       - man: No, they've been told to bring their own.
       - woman2: Okay. That change takes the total above five hundred dollars, so I can't place the order myself anymore. I'll have to catch Dr. Klein and get her signature before she leaves for the day.
@@ -33,12 +33,12 @@ groups:
         answer: D
         skill: detail
         difficulty: easy
-        evidence: [We have six university students starting their summer internships on the first]
+        evidence: [We have four university students starting their summer internships on the first]
         explanation:
           en: >-
-            Six students are "starting their summer internships". They are the ones from a university, not the man. The lab will be busier rather than closed, and "safety" only describes the glasses.
+            Four students are "starting their summer internships". They are the ones from a university, not the man. The lab will be busier rather than closed, and "safety" only describes the glasses.
           vi: >-
-            Anh nhắc đến sáu sinh viên "starting their summer internships" (bắt đầu kỳ thực tập hè). Người học đại học là họ chứ không phải anh. Phòng thí nghiệm sẽ đông hơn chứ không đóng cửa, còn "safety" chỉ nói về kính, không có đợt thanh tra nào.
+            Anh nhắc đến bốn sinh viên "starting their summer internships" (bắt đầu kỳ thực tập hè). Người học đại học là họ chứ không phải anh. Phòng thí nghiệm sẽ đông hơn chứ không đóng cửa, còn "safety" chỉ nói về kính, không có đợt thanh tra nào.
       - id: p3-19-03
         prompt: Why does the woman need to see Dr. Klein?
         options: [A purchase exceeds a spending limit., A supplier has raised its prices., An order has missed a monthly deadline., A farewell card needs to be signed.]
