@@ -38,6 +38,7 @@ export const tones = {
   brand: { ink: colors.brand, fill: colors.brandTint },
   quiet: { ink: colors.secondary, fill: colors.quiet },
   plain: { ink: colors.brandDeep, fill: colors.card },
+  bare: { ink: colors.muted, fill: 'transparent' },
   onDark: { ink: colors.onDark, fill: colors.shade },
 };
 export type Tone = keyof typeof tones;

@@ -1,8 +1,10 @@
 import { DAY } from './calendar';
-import type { Learner, LearnerDraft } from './learner';
+import { localDay, type Learner, type LearnerDraft } from './learner';
 import type { Summary } from './state';
 
 export const expiryOf = ({ access }: Summary) => access.at(-1)?.to ?? 0;
+
+export const expiryDay = (learner: Learner) => localDay(learner, expiryOf(learner.state.summary));
 
 export const hasAccess = ({ state, now }: Learner) => now < expiryOf(state.summary);
 

@@ -1,8 +1,30 @@
+import { hasAccess } from './access';
 import type { Content, ContentRef } from './api';
-import { findById } from './catalog';
 import type { MediaPath, PaperGroup } from './content';
-import type { Learner } from './learner';
-import type { PlanItem } from './planProgress';
+import { tasksOfDay } from './dailyTasks';
+import { todayOf, type Learner } from './learner';
+import { planItems, type PlanItem } from './planProgress';
+import { activeMilestone } from './roadmap';
+import type { Task } from './state';
+
+const CONTENT_KINDS = {
+  set: 'set',
+  mid: 'vocab',
+  end: 'vocab',
+  theory: 'subtopic',
+  practice: 'subtopic',
+} as const;
+
+const contentOfTasks = (tasks: Task[]): ContentRef[] =>
+  tasks.flatMap((task) =>
+    'refId' in task ? { kind: CONTENT_KINDS[task.kind], id: task.refId } : [],
+  );
+
+export const contentKey = ({ kind, id }: ContentRef) => `${kind}:${id}`;
+
+export const distinctRefs = <Ref extends ContentRef>(refs: Ref[]) => [
+  ...new Map(refs.map((ref) => [contentKey(ref), ref])).values(),
+];
 
 export const mediaOfGroups = (groups: PaperGroup[]): MediaPath[] =>
   groups.flatMap(({ audio, image }) => [audio ?? [], image ?? []].flat());
@@ -19,14 +41,15 @@ export function mediaOf(content: Content): MediaPath[] {
 }
 
 /** Everything that a plan's unfinished items need. */
-export function contentOfPlan({ catalog }: Learner, items: PlanItem[]): ContentRef[] {
-  return items.flatMap((item): ContentRef[] => {
-    if (item.tasks.length === 0) return [];
-    if (item.kind === 'vocab') return [{ kind: 'vocab', id: item.topicId }];
-    if (item.kind === 'grammar') {
-      const subtopics = findById(catalog.grammarTopics, item.topicId)?.subtopics ?? [];
-      return subtopics.map(({ id }) => ({ kind: 'subtopic', id }));
-    }
-    return item.tasks.flatMap((task) => ('refId' in task ? { kind: 'set', id: task.refId } : []));
-  });
+export const contentOfPlan = (items: PlanItem[]) =>
+  distinctRefs(contentOfTasks(items.flatMap(({ tasks }) => tasks)));
+
+/** Today's tasks, and the rest of the active plan. */
+export function contentAhead(learner: Learner) {
+  if (!hasAccess(learner) || learner.state.summary.target === null) return [];
+  const plan = activeMilestone(learner.state)?.plan;
+  return distinctRefs([
+    ...contentOfTasks(tasksOfDay(learner, todayOf(learner)).tasks),
+    ...contentOfPlan(plan ? planItems(learner, plan) : []),
+  ]);
 }

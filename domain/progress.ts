@@ -1,5 +1,5 @@
 import { setsOfPart, type GrammarOutline, type VocabOutline } from './catalog';
-import type { RunActivity } from './events';
+import type { Activity, RunActivity } from './events';
 import type { Part } from './exam';
 import type { Learner } from './learner';
 import { sortedBy } from './lists';
@@ -70,12 +70,7 @@ export const isGrammarTopicDone = (state: LearnerState, topic: GrammarOutline) =
   topic.subtopics.every(({ id }) => isSubtopicDone(state, id));
 
 /** The latest unfinished run that still has one of `length` questions to answer. */
-export const openRun = (
-  state: LearnerState,
-  activity: RunActivity,
-  refId: string,
-  length: number,
-) =>
+export const openRun = (state: LearnerState, activity: Activity, refId: string, length: number) =>
   state.summary.runs.findLast(
     (run) =>
       run.activity === activity && run.refId === refId && Object.keys(run.choices).length < length,

@@ -59,6 +59,7 @@ export function playClip(request: ClipRequest, report: (change: Partial<Playback
     if (stage === 'starting' && (status.playing || status.didJustFinish)) stage = 'heard';
     if (stage !== 'heard') return;
     clearTimeout(deadline);
+    audioPulse.setState(position);
     // The system pauses a clip for a call, or when the earphones come out.
     const interrupted = source.paused && !status.isBuffering;
     report({ position, duration, phase: interrupted ? 'paused' : 'playing' });

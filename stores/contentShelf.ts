@@ -6,6 +6,7 @@ import {
   type ContentKind,
   type ContentRef,
 } from '@/domain/api';
+import { contentKey } from '@/domain/downloads';
 import { inChunks, sortedBy } from '@/domain/lists';
 import type { Storage } from '@/services/storage';
 import type { LearnerView } from './learnerView';
@@ -19,8 +20,6 @@ interface Shelved {
   item: Content;
 }
 type Usage = Record<string, { bytes: number; usedAt: number }>;
-
-export const contentKey = ({ kind, id }: ContentRef) => `${kind}:${id}`;
 
 /** Content that has been opened, kept on the device. The least recently used goes first. */
 export function openContentShelf(storage: Storage, link: ServerLink, view: LearnerView) {
@@ -77,5 +76,11 @@ export function openContentShelf(storage: Storage, link: ServerLink, view: Learn
     /** `kept` tells whether the items will be there offline; they serve now either way. */
     gather,
     open: async <Kind extends ContentKind>(refs: ContentRef<Kind>[]) => (await gather(refs)).items,
+
+    /** Fetches those that are not on the shelf, without reading the rest. */
+    async stock(refs: ContentRef[]) {
+      const shelved = await shelf.keys();
+      await keep(await fetchAll(refs.filter((ref) => !shelved.includes(contentKey(ref)))));
+    },
   };
 }

@@ -18,6 +18,7 @@ export interface Ports {
   callApi: CallApi;
   uploadPreferences(accountId: string, choices: Partial<Preferences>): Promise<void>;
   deviceTime(): number;
+  timeZone(): string;
   newId(): string;
 }
 
@@ -78,8 +79,8 @@ export async function openSession(accountId: string, ports: Ports) {
     flush: () => sendWaiting(link.sendQueue()),
 
     /** Also fetches what other devices have changed. */
-    refresh: (timeZone: string) =>
-      sendWaiting(preferences.adopt(link.decide('home', { timeZone }))),
+    refresh: () =>
+      sendWaiting(preferences.adopt(link.decide('home', { timeZone: ports.timeZone() }))),
 
     async deleteAccount() {
       await link.ask('deleteAccount', null);

@@ -62,6 +62,7 @@ export async function openSittings(
 
   return {
     store,
+    find,
     resultOf,
 
     async begin(paper: Paper) {

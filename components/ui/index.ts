@@ -12,6 +12,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './Layout';
 export * from './ListRow';
+export * from './Loaded';
 export * from './Pill';
 export * from './ProgressBar';
 export * from './Screen';
