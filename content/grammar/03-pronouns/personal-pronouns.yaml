@@ -21,15 +21,15 @@ theory:
       vi: >-
         "Our" là tính từ sở hữu, luôn đi kèm danh từ, như "our office". "Ours" thay cho cả cụm danh từ, còn "we" và "us" tự làm chủ ngữ và tân ngữ.
   - id: personal-pronouns-t3
-    prompt: A sentence ends with "with" and a pronoun. Which form can we use?
-    options: ['Subject: I', 'Object: me', 'Possessive: my', 'Subject: he']
+    prompt: Which word can stand alone after a preposition such as "with"?
+    options: [I, me, my, he]
     answer: B
     difficulty: medium
     explanation:
       en: >-
-        A preposition takes the object form: "Come with me". "I" and "he" go before a verb, and "my" cannot end a sentence because it needs a noun.
+        A preposition takes the object form: "Come with me". "I" and "he" are subject forms, and "my" cannot stand alone because it needs a noun.
       vi: >-
-        Sau giới từ ta dùng dạng tân ngữ: "Come with me". "I" và "he" đứng trước động từ, còn "my" cần danh từ nên không thể đứng cuối câu.
+        Sau giới từ ta dùng dạng tân ngữ: "Come with me". "I" và "he" là dạng chủ ngữ, còn "my" cần danh từ theo sau nên không thể đứng một mình.
   - id: personal-pronouns-t4
     prompt: Which word means "belonging to it"?
     options: ["it's", itself, it, its]

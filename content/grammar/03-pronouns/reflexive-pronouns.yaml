@@ -21,8 +21,12 @@ theory:
       vi: >-
         "By" + đại từ phản thân nghĩa là một mình (alone), trái với "with a friend". "By" ở đây không có nghĩa "gần" (near), và cụm này cũng không nói về tốc độ.
   - id: reflexive-pronouns-t3
-    prompt: We use a reflexive pronoun as the object when the object is what?
-    options: [Different from the subject, The same as the subject, More than one person, A thing and not a person]
+    prompt: When should the object of a verb be a reflexive pronoun?
+    options:
+      - When it is different from the subject
+      - When it is the same as the subject
+      - When it is more than one person
+      - When it is a thing and not a person
     answer: B
     difficulty: medium
     explanation:

@@ -11,15 +11,15 @@ theory:
       vi: >-
         Cụm cố định là "depend on" (phụ thuộc vào). Đừng dịch chữ "vào" thành "in", "at" hay "to".
   - id: dependent-prepositions-t2
-    prompt: Which adjective goes with "in"?
-    options: [aware, responsible, afraid, interested]
+    prompt: Which adjective completes "This model is ____ to the old one"?
+    options: [aware, capable, interested, similar]
     answer: D
     difficulty: easy
     explanation:
       en: >-
-        We say "interested in". "Aware" and "afraid" go with "of", and "responsible" goes with "for".
+        We say "similar to". "Aware" and "capable" go with "of", and "interested" goes with "in".
       vi: >-
-        Ta nói "interested in" (quan tâm đến). "Aware" và "afraid" đi với "of", còn "responsible" đi với "for".
+        Ta nói "similar to" (tương tự với). "Aware" và "capable" đi với "of", còn "interested" đi với "in".
   - id: dependent-prepositions-t3
     prompt: Which verb needs NO preposition before its object?
     options: [listen, discuss, participate, rely]

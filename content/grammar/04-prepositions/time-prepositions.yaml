@@ -132,15 +132,15 @@ practice:
       vi: >-
         "Three weeks into her new job" nghĩa là mới vào làm được ba tuần. "During" và "within" không đứng sau một khoảng thời gian như vậy. "Since" cần một mốc bắt đầu, chứ không phải công việc cô vẫn đang làm.
   - id: time-prepositions-p09
-    prompt: The remaining balance is due immediately ____ completion of the work, and not before.
+    prompt: Customers pay nothing in advance, but the full amount is due immediately ____ completion of the work.
     options: [prior to, upon, throughout, until]
     answer: B
     difficulty: hard
     explanation:
       en: >-
-        "Upon completion" means as soon as the work is finished. "Prior to" contradicts "and not before". "Throughout" and "until" describe a stretch of time and do not go with "immediately".
+        "Upon completion" means as soon as the work is finished. "Prior to" means before, which contradicts "pay nothing in advance". "Throughout" and "until" describe a stretch of time and do not go with "immediately".
       vi: >-
-        "Upon completion" nghĩa là ngay khi hoàn thành. "Prior to" (trước) mâu thuẫn với "and not before". "Throughout" và "until" chỉ sự kéo dài nên không đi với "immediately".
+        "Upon completion" nghĩa là ngay khi hoàn thành. "Prior to" (trước) mâu thuẫn với "pay nothing in advance" (không phải trả trước khoản nào). "Throughout" và "until" chỉ sự kéo dài nên không đi với "immediately".
   - id: time-prepositions-p10
     prompt: Parking is free for now, but ____ next Monday, all drivers will have to pay an hourly fee.
     options: [since, amid, as of, up to]

@@ -39,7 +39,7 @@ theory:
       en: >-
         The noun after "of" decides: "most of the money is", but "most of the coins are". "Most" has no number of its own, and objects and time phrases never control agreement.
       vi: >-
-        Danh từ sau "of" quyết định: "most of the money is" nhưng "most of the coins are". Bản thân "most" không có số, còn tân ngữ và cụm thời gian không ảnh hưởng đến số của động từ.
+        Danh từ sau "of" quyết định: "most of the money is" nhưng "most of the coins are". Bản thân "most" không phân biệt số ít hay số nhiều, và động từ cũng không chia số theo tân ngữ hay cụm thời gian.
   - id: quantity-subjects-t5
     prompt: Two subjects are joined by "either ... or". Which one does the verb agree with?
     options: [The one right after "either", The longer one, Both of them together, The one nearer the verb]

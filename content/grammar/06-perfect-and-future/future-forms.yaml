@@ -82,15 +82,15 @@ practice:
       vi: >-
         Cấu trúc nói dự định là "be going to" + nguyên mẫu: "is going to explain". "Explain" thiếu "to", "explained" là dạng quá khứ, còn "will explain" không ghép được vào sau "is going".
   - id: future-forms-p04
-    prompt: We will ship the replacement parts as soon as your payment ____ our account.
+    prompt: The cabin crew will begin serving dinner as soon as the plane ____ its cruising altitude.
     options: [will reach, reached, reaching, reaches]
     answer: D
     difficulty: medium
     explanation:
       en: >-
-        "As soon as" opens a time clause, which uses the present "reaches" for a future event. "Will reach" is not used in such a clause. "Reached" does not match "will ship", and "reaching" leaves the clause without a full verb.
+        "As soon as" opens a time clause, which uses the present "reaches" for a future event. "Will reach" is not used in such a clause. "Reached" does not match "will begin", and "reaching" leaves the clause without a full verb.
       vi: >-
-        "As soon as" (ngay khi) mở đầu mệnh đề thời gian, nên dùng hiện tại đơn "reaches" dù việc chưa xảy ra. Mệnh đề này không dùng "will reach". "Reached" lệch thì với "will ship", còn "reaching" khiến mệnh đề thiếu động từ được chia.
+        "As soon as" (ngay khi) mở đầu mệnh đề thời gian, nên dùng hiện tại đơn "reaches" dù việc chưa xảy ra. Mệnh đề này không dùng "will reach". "Reached" lệch thì với "will begin", còn "reaching" khiến mệnh đề thiếu động từ được chia.
   - id: future-forms-p05
     prompt: At this time tomorrow, Dr. Mbeki ____ to Singapore, so she cannot join the video call.
     options: [will be flying, has been flying, had flown, has flown]

@@ -49,7 +49,7 @@ theory:
       en: >-
         The present continuous passive is "is being" plus a participle: "is being tested". "Has been tested" means that the test is over, "is been" is not an English form, and "is testing" is active and has the alarm do the testing.
       vi: >-
-        Bị động của hiện tại tiếp diễn là "is being" + V3: "is being tested" (đang được kiểm tra). "Has been tested" nghĩa là đã kiểm tra xong, "is been" là dạng không tồn tại, còn "is testing" là chủ động, thành ra cái chuông đi kiểm tra.
+        Bị động của hiện tại tiếp diễn là "is being" + V3: "is being tested" (đang được kiểm tra). "Has been tested" nghĩa là đã kiểm tra xong, "is been" là dạng không tồn tại, còn "is testing" là chủ động, như thể chuông báo động đang kiểm tra thứ khác.
 practice:
   - id: active-or-passive-p01
     prompt: The company's new logo ____ by a student from a local art college.

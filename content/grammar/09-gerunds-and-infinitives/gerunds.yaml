@@ -100,7 +100,7 @@ practice:
       en: >-
         The main verb "is" needs a subject, and the gerund phrase "Changing your password" provides it. "Change" would start a command and leave "is" without a subject. "Changed" is a past form, and "Changes" as a noun cannot take an object.
       vi: >-
-        Động từ chính "is" cần chủ ngữ, đó là cụm "Changing your password" (việc đổi mật khẩu). "Change" tạo câu mệnh lệnh, khiến "is" không có chủ ngữ. "Changed" là dạng quá khứ, còn danh từ "Changes" không có tân ngữ theo sau được.
+        Động từ chính "is" cần chủ ngữ, đó là cụm "Changing your password" (việc đổi mật khẩu). "Change" tạo câu mệnh lệnh, khiến "is" không có chủ ngữ. "Changed" là dạng quá khứ, còn "Changes" là danh từ nên không thể đi liền với tân ngữ "your password".
   - id: gerunds-p06
     prompt: The factory lowered its energy bills by ____ solar panels on the roof of its warehouse.
     options: [installation, install, installing, installed]

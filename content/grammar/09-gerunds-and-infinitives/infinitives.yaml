@@ -88,9 +88,9 @@ practice:
     difficulty: medium
     explanation:
       en: >-
-        The pattern is "allow someone to do something", so "to renew" is right. Bare "renew" would follow "lets", not "allows". "Renewing" and "renewed" do not say what members are allowed to do.
+        The pattern is "allow someone to do something", so "to renew" is right. Bare "renew" would follow "lets", not "allows". The -ing form "renewing" and the past form "renewed" cannot replace the infinitive in this pattern.
       vi: >-
-        Cấu trúc là "allow someone to do something", nên chọn "to renew" (gia hạn). "Renew" không có "to" chỉ đi với "lets" chứ không đi với "allows". "Renewing" và "renewed" không nêu được việc mà hội viên được phép làm.
+        Cấu trúc là "allow someone to do something", nên chọn "to renew" (gia hạn). "Renew" không có "to" chỉ đi với "lets" chứ không đi với "allows". Cấu trúc này cũng không dùng V-ing "renewing" hay dạng quá khứ "renewed".
   - id: infinitives-p05
     prompt: ____ delays at the security gate, all drivers should have their passes ready.
     options: [Prevent, To prevent, Prevention, Prevented]
