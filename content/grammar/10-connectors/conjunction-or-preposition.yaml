@@ -132,15 +132,15 @@ practice:
       vi: >-
         "Received" chỉ bổ nghĩa cho "applications" (hồ sơ nhận được) chứ không phải động từ chính, nên cần giới từ "Given" (xét đến, do). "Because" và "Now that" cần mệnh đề. "In spite of" đi với danh từ nhưng sai nghĩa, vì nhiều hồ sơ là lý do khiến việc xét kéo dài.
   - id: conjunction-or-preposition-p09
-    prompt: Employees may work from home on Fridays ____ their supervisors approve the arrangement in advance.
+    prompt: Tenants may repaint their apartments ____ the building owners approve the choice of color beforehand.
     options: [depending on, regarding, provided, according to]
     answer: C
     difficulty: hard
     explanation:
       en: >-
-        "Their supervisors approve" is a clause, and "provided" is a conjunction meaning "if", even without "that". "Depending on" suggests a condition but is a preposition, like "regarding" and "according to".
+        "The building owners approve" is a clause, and "provided" is a conjunction meaning "if", even without "that". "Depending on" suggests a condition but is a preposition, like "regarding" and "according to".
       vi: >-
-        "Their supervisors approve" là mệnh đề, và "provided" là liên từ nghĩa là "miễn là", kể cả khi lược "that". "Depending on" (tùy vào) nghe hợp nghĩa nhưng là giới từ, giống "regarding" (về) và "according to" (theo).
+        "The building owners approve" là mệnh đề, và "provided" là liên từ nghĩa là "miễn là", kể cả khi lược "that". "Depending on" (tùy vào) nghe hợp nghĩa nhưng là giới từ, giống "regarding" (về) và "according to" (theo).
   - id: conjunction-or-preposition-p10
     prompt: ____ the talks held in Geneva last week, the two manufacturers signed a five-year supply agreement.
     options: [Once, As soon as, Afterward, Following]

@@ -82,15 +82,15 @@ practice:
       vi: >-
         Tắt màn hình là một trong "many easy ways" nên dùng "for instance" (chẳng hạn). "On the contrary" (trái lại), "even so" (dù thế) và "in contrast" (ngược lại) đều chỉ sự đối lập, trong khi ý sau minh họa cho ý trước.
   - id: linking-adverbs-p04
-    prompt: Expense reports must be submitted by Friday; ____, you will not be repaid until next month.
+    prompt: Please submit your expense report by Friday; ____, you will not be reimbursed until next month.
     options: [previously, similarly, otherwise, for example]
     answer: C
     difficulty: medium
     explanation:
       en: >-
-        Late repayment is what happens if you miss Friday, and "otherwise" means "if not". "Previously" refers to the past, "similarly" needs a parallel case, and "for example" fails because late repayment does not illustrate the deadline.
+        Being paid back late is what happens if you miss Friday, and "otherwise" means "if not". "Previously" refers to the past, "similarly" needs a parallel case, and "for example" fails because the delay is not an example of the request.
       vi: >-
-        Hoàn tiền muộn là hậu quả nếu bạn lỡ hạn thứ Sáu, nên dùng "otherwise" (nếu không thì). "Previously" (trước đây) nói về quá khứ, "similarly" cần một trường hợp tương tự, còn "for example" sai vì đây không phải ví dụ về hạn nộp.
+        Nếu lỡ hạn thứ Sáu thì đến tháng sau bạn mới được hoàn tiền (reimbursed), nên dùng "otherwise" (nếu không thì). "Previously" (trước đây) nói về quá khứ, "similarly" cần một trường hợp tương tự, còn "for example" sai vì vế sau không phải ví dụ cho vế trước.
   - id: linking-adverbs-p05
     prompt: Ms. Haugen did not fly to the meeting in Toronto; ____, she joined it by video from her office.
     options: [instead, likewise, furthermore, otherwise]

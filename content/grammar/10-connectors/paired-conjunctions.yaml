@@ -21,15 +21,15 @@ theory:
       vi: >-
         "So" (nên) dẫn ra kết quả: "It rained, so we stayed in". "But" và "yet" (nhưng) chỉ sự tương phản, còn "or" (hoặc) nêu lựa chọn.
   - id: paired-conjunctions-t3
-    prompt: A sign says "We accept neither checks nor credit cards". Which of the two can you use?
-    options: [Checks but not cards, Not checks and not cards, Cards but not checks, Checks as well as credit cards]
+    prompt: A sign says "We accept neither checks nor credit cards". What does it mean?
+    options: [Only checks are accepted., Checks and cards are both refused., Only cards are accepted., Checks and cards are both accepted.]
     answer: B
     difficulty: medium
     explanation:
       en: >-
-        "Neither ... nor" makes both items negative, so you cannot use checks and you cannot use cards. "Checks but not cards" and "Cards but not checks" refuse only one, and "Checks as well as credit cards" would be "both ... and".
+        "Neither ... nor" makes both items negative, so checks and cards "are both refused". "Only checks" and "Only cards" each still allow one of the two, and "both accepted" would be "We accept both checks and credit cards".
       vi: >-
-        "Neither ... nor" phủ định cả hai, nên séc lẫn thẻ đều không dùng được. "Checks but not cards" và "Cards but not checks" mới loại một thứ, còn "Checks as well as credit cards" là nghĩa của "both ... and".
+        "Neither ... nor" phủ định cả hai, nên séc lẫn thẻ đều bị từ chối ("both refused"). "Only checks" và "Only cards" nghĩa là vẫn nhận một trong hai, còn "both accepted" (nhận cả hai) là nghĩa của "both ... and".
   - id: paired-conjunctions-t4
     prompt: Which word completes "The course is both practical and ____"?
     options: [enjoyably, enjoyment, enjoyable, enjoy]

@@ -70,7 +70,7 @@ practice:
       en: >-
         "Just as strong" must be completed by a second "as". "Than" would need "stronger", and neither "like" nor "so" can close the pattern "as ... as".
       vi: >-
-        "Just as strong" cần chữ "as" thứ hai để thành so sánh bằng: bền không kém. "Than" phải đi với "stronger", còn "like" và "so" không khép được cấu trúc "as ... as".
+        "Just as strong" cần chữ "as" thứ hai để thành so sánh bằng: bền không kém. "Than" phải đi với "stronger", còn "like" và "so" không thay được chữ "as" thứ hai trong cấu trúc "as ... as".
   - id: comparatives-p03
     prompt: Because of the bridge repairs, traffic on Alder Road is ____ today than it was last week.
     options: [bad, worse, worst, badly]

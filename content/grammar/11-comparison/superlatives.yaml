@@ -122,15 +122,15 @@ practice:
       vi: >-
         "At the latest" là cụm cố định nêu hạn chót: muộn nhất là trưa ngày 9 tháng 5. Dạng so sánh hơn "later", trạng từ "lately" (gần đây) và danh từ "lateness" (sự chậm trễ) đều không tạo được cụm này.
   - id: superlatives-p08
-    prompt: Aviation is among the ____ regulated industries in the world, so new parts take years to win approval.
-    options: [heaviest, heavier, most heavily, much heavier]
+    prompt: Just steps from two subway lines, the Harlan Inn is among the ____ situated hotels in the city.
+    options: [most convenient, more convenient, most conveniently, greatest convenience]
     answer: C
     difficulty: hard
     explanation:
       en: >-
-        The blank describes the participle "regulated", so it needs the superlative adverb "most heavily". "Heaviest" is an adjective and would describe the industries' weight, not the strict rules that delay approval. "Heavier" and "much heavier" are adjectives too, and only comparatives.
+        The blank describes the participle "situated", not the noun "hotels", so it needs the superlative adverb "most conveniently". "Most convenient" and "more convenient" are adjectives and would fit only without "situated", which cannot stand alone before a noun. "Greatest convenience" is a noun phrase and cannot describe a participle.
       vi: >-
-        Chỗ trống bổ nghĩa cho phân từ "regulated" nên cần trạng từ: "most heavily regulated" (bị quản lý chặt nhất). "Heaviest" là tính từ, sẽ thành ngành "nặng nhất" và không giải thích được việc chờ phê duyệt lâu. "Heavier" và "much heavier" cũng là tính từ, lại ở dạng so sánh hơn.
+        Chỗ trống bổ nghĩa cho phân từ "situated" chứ không phải danh từ "hotels", nên cần trạng từ: "most conveniently situated" (có vị trí thuận tiện nhất). "Most convenient" và "more convenient" là tính từ, chỉ đúng nếu bỏ "situated", vì từ này không đứng một mình trước danh từ. "Greatest convenience" là cụm danh từ, không bổ nghĩa được cho phân từ.
   - id: superlatives-p09
     prompt: With more than four hundred exhibitors, this year's food expo was ____ the largest in the event's history.
     options: [very, by far, far more, so much]

@@ -78,9 +78,9 @@ practice:
     difficulty: easy
     explanation:
       en: >-
-        "The main reason" is followed by "why" and a complete clause. "Which" would need "for" before it, "how" cannot follow a noun, and "whom" refers to people.
+        "The main reason" is followed by "why" and a complete clause. "Which" would need "for" before it, "how" cannot open a relative clause after a noun, and "whom" refers to people.
       vi: >-
-        Sau "the main reason" (lý do chính) là "why" và một mệnh đề đầy đủ. "Which" phải có "for" đứng trước, "how" không đi sau danh từ, còn "whom" chỉ người.
+        Sau "the main reason" (lý do chính) là "why" và một mệnh đề đầy đủ. "Which" phải có "for" đứng trước, "how" không mở đầu mệnh đề quan hệ sau danh từ, còn "whom" chỉ người.
   - id: relative-adverbs-p04
     prompt: Ms. Quiroga is looking for a conference hotel ____ offers a free shuttle to the airport.
     options: [where, that, in which, when]

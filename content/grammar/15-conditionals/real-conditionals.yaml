@@ -41,15 +41,15 @@ theory:
       vi: >-
         "In the event of" kết thúc bằng giới từ nên đi với danh từ: "in the event of rain". "Provided that", "on condition that" và "even if" là liên từ, theo sau là chủ ngữ và động từ.
   - id: real-conditionals-t5
-    prompt: "\"I will bring cash in case the shop refuses cards.\" When will the speaker bring cash?"
-    options: [Only if the shop refuses cards, Only if the shop accepts cards, Only after asking the shop, Whatever the shop does]
+    prompt: What does "I will get some cash in case the shop refuses my card" tell us about the cash?
+    options: [I will get it if my card is refused., I will get it unless my card is refused., I will get it after I try my card., I will get it before I try my card.]
     answer: D
     difficulty: hard
     explanation:
       en: >-
-        "In case" describes a precaution taken in advance, so the speaker brings cash whatever the shop does. Bringing it only when cards are refused would be "if". Nothing makes it depend on cards being accepted or on asking first.
+        "In case" describes a precaution taken in advance, so the speaker gets the cash "before I try my card". "If my card is refused" and "after I try my card" both wait to see what happens first. "Unless my card is refused" would leave the speaker without cash just when it is needed.
       vi: >-
-        "In case" (phòng khi) chỉ việc chuẩn bị trước, nên dù cửa hàng có nhận thẻ hay không, người nói vẫn mang tiền mặt. Chỉ mang khi bị từ chối thẻ thì phải dùng "if". Câu cũng không đặt điều kiện cửa hàng nhận thẻ hay phải hỏi trước.
+        "In case" (phòng khi) chỉ việc chuẩn bị trước, nên người nói lấy sẵn tiền mặt trước khi thử quẹt thẻ: "before I try my card". "If my card is refused" và "after I try my card" đều là quẹt thẻ rồi mới đi lấy tiền. Còn "unless my card is refused" (trừ khi thẻ bị từ chối) hóa ra đúng lúc cần tiền mặt thì lại không lấy.
 practice:
   - id: real-conditionals-p01
     prompt: If the fabric ____ by Thursday, we will start sewing the uniforms next Monday.
@@ -90,7 +90,7 @@ practice:
       en: >-
         The booking is canceled "for nonpayment" if the deposit does not come, which is "unless". "If" and "as long as" would cancel it when the guest has paid, and the preposition "without" cannot take the clause "we receive".
       vi: >-
-        Đặt chỗ bị hủy vì chưa thanh toán nếu tiền cọc không đến, nên dùng "unless" (trừ khi). "If" và "as long as" hóa ra khách trả tiền rồi lại bị hủy, còn giới từ "without" không đi với mệnh đề "we receive".
+        Nếu bạn không chuyển tiền cọc thì chỗ đã đặt sẽ bị hủy do chưa thanh toán ("for nonpayment"), nên dùng "unless" (trừ khi). Dùng "if" hay "as long as" thì hóa ra khách trả tiền rồi lại bị hủy, còn giới từ "without" không đi với mệnh đề "we receive".
   - id: real-conditionals-p05
     prompt: If the council approves the plan at next week's meeting, construction ____ in September.
     options: [will begin, would have begun, began, has begun]
