@@ -118,13 +118,13 @@ groups:
             Quán sẽ "stay open until ten" (mở đến mười giờ) mà thực đơn vẫn ghi chín giờ, nên cần sửa giờ mở cửa. Chín và mười là giờ, không phải giá món hay số trang; số lượng đặt vẫn là hai trăm.
       - id: p3-02-09
         prompt: When will the woman most likely receive her order?
-        options: [On Wednesday, On Friday, On Thursday, On Saturday]
+        options: [On Wednesday, On Friday, On Saturday, On Sunday]
         answer: B
         skill: inference
         difficulty: hard
         evidence: [If I hear back from you by noon, Otherwise it'll be Friday, I won't be able to look at anything until this evening]
         explanation:
           en: >-
-            Wednesday depends on her approval by noon, but she cannot look "until this evening", so "otherwise it'll be Friday" applies. Thursday is when the press is serviced, and Saturday is when she needs the menus.
+            Wednesday depends on her approval by noon, but she cannot look "until this evening", so "otherwise it'll be Friday" applies. Saturday is when she needs the menus. Sunday comes up only as part of the new weekend hours.
           vi: >-
-            Muốn nhận hàng thứ Tư thì phải duyệt mẫu trước buổi trưa, nhưng đến tối cô mới xem được, nên rơi vào trường hợp "otherwise it'll be Friday" (nếu không thì thứ Sáu). Thứ Năm là ngày bảo dưỡng máy in, còn thứ Bảy là ngày quán cần dùng thực đơn.
+            Muốn nhận hàng thứ Tư thì phải duyệt mẫu trước buổi trưa, nhưng đến tối cô mới xem được, nên rơi vào trường hợp "otherwise it'll be Friday" (nếu không thì thứ Sáu). Thứ Bảy là ngày quán cần dùng thực đơn, còn Chủ nhật chỉ liên quan đến giờ mở cửa mới vào cuối tuần.

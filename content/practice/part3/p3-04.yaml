@@ -30,17 +30,17 @@ groups:
           vi: >-
             "Giving a speech" (phát biểu) tương đương "make a presentation". Va li được giao vào buổi chiều, London là nơi anh đã quá cảnh, và bộ vest không phải để đi phỏng vấn.
       - id: p3-04-03
-        prompt: What must the man do to be repaid?
-        options: [Shop at an airport store, Show his ticket price, Provide receipts, Return some clothing]
+        prompt: What does the woman indicate about the airline?
+        options: [It will pay for a hotel room., It will refund part of a fare., It will need to see receipts., It will lend the man clothing.]
         answer: C
         skill: inference
         difficulty: hard
         evidence: ['The airline will cover up to two hundred dollars for clothing, as long as you can show us what you paid']
         explanation:
           en: >-
-            The airline will "cover" clothing if he can "show us what you paid", which takes receipts. That means what he paid for the clothes, not for his ticket. She names no store and does not ask for the clothes back.
+            The airline will "cover" clothing only if he can "show us what you paid", which takes receipts. The money is for clothes that he buys, so nothing is lent and no fare is refunded. His hotel is only a delivery address.
           vi: >-
-            Hãng sẽ "cover" (chi trả) tiền quần áo nếu anh "show us what you paid", tức phải có hóa đơn. Đó là số tiền mua quần áo, không phải giá vé. Cô không chỉ định cửa hàng và cũng không yêu cầu trả lại đồ.
+            Hãng chỉ "cover" (chi trả) tiền quần áo nếu anh "show us what you paid", tức phải có hóa đơn. Khoản này dành cho quần áo anh tự mua, nên hãng không cho mượn đồ và cũng không hoàn tiền vé. Khách sạn chỉ là địa chỉ giao va li.
   - script:
       - man2: Rachel, Sophie, have you seen our latest reviews? People love the food, but several say that lunch took so long they were late getting back to work.
       - woman: I'm not surprised. With thirty dishes on the menu, my cooks can't prepare anything ahead of time.

@@ -54,11 +54,11 @@ groups:
       kind: list
       title: Greyford Bank Savings Plans
       text: |
-        | Term | Interest |
-        | 6 months | 2.5% |
-        | 12 months | 3.0% |
-        | 18 months | 3.5% |
-        | 24 months | 4.0% |
+        | Plan | Term | Interest |
+        | Aspen | 12 months | 3.0% |
+        | Birch | 24 months | 4.0% |
+        | Cedar | 6 months | 2.5% |
+        | Maple | 18 months | 3.5% |
     questions:
       - id: p3-05-04
         prompt: Why is the man saving money?
@@ -73,17 +73,17 @@ groups:
           vi: >-
             Anh ấy "putting money aside for a house" (để dành tiền mua nhà). Hộ chiếu và bằng lái chỉ là giấy tờ tùy thân, không liên quan đến du lịch hay mua xe; anh cũng không nói chuyện kinh doanh.
       - id: p3-05-05
-        prompt: Look at the graphic. What rate will the man receive?
-        options: [3.0%, 2.5%, 3.5%, 4.0%]
+        prompt: Look at the graphic. Which plan does the man choose?
+        options: [Aspen, Birch, Cedar, Maple]
         answer: A
         skill: graphic
         difficulty: hard
         evidence: ["I expect to buy in about fifteen months, and I can't have the money locked up when I do", "What's the best rate I can get?"]
         explanation:
           en: >-
-            He needs the best plan that ends within fifteen months: 12 months, at 3.0%. The 3.5% and 4.0% plans would leave his money "locked up" too long, and 2.5% is not the best he can get.
+            He wants the best rate on a plan that ends within fifteen months: Aspen, 12 months at 3.0%. Maple and Birch would leave his money "locked up" too long, and Cedar ends in time but pays less.
           vi: >-
-            Anh cần kỳ hạn có lãi cao nhất mà đáo hạn trong vòng mười lăm tháng, tức 12 tháng với lãi 3.0%. Các mức 3.5% và 4.0% khiến tiền bị "locked up" (không rút được) quá lâu, còn 2.5% chưa phải mức tốt nhất.
+            Anh cần gói có lãi cao nhất mà đáo hạn trong vòng mười lăm tháng, tức gói Aspen (12 tháng, lãi 3.0%). Gói Maple và Birch khiến tiền bị "locked up" (không rút được) quá lâu, còn gói Cedar đáo hạn kịp nhưng lãi thấp hơn.
       - id: p3-05-06
         prompt: What does the woman ask for?
         options: [A first deposit, Proof of income, A form of identification, A signature on a contract]

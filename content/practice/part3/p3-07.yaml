@@ -4,7 +4,7 @@ groups:
       - man: Aren't we calling people the day before?
       - woman: I am, but hardly anyone picks up. At the clinic where I worked before, we had software that sent text messages automatically, and patients just replied yes or no.
       - man: It sounds helpful, but we've just spent so much on the new X-ray machine.
-      - woman: One missed appointment costs us more than a month of the service.
+      - woman: I know, but that filling would have brought in two hundred dollars.
       - man: Fair enough. Find out what two or three companies charge, and I'll decide on Friday.
     questions:
       - id: p3-07-01
@@ -20,17 +20,17 @@ groups:
           vi: >-
             Bệnh nhân có hẹn "have a tooth filled" (trám răng), nên đây là phòng khám nha khoa chứ không phải hiệu thuốc. Phần mềm là thứ họ đang cân nhắc mua, còn gọi điện chỉ là một phần việc của cô ấy.
       - id: p3-07-02
-        prompt: Why does the woman say, "One missed appointment costs us more than a month of the service"?
-        options: [To propose a fee for absent patients, To argue that an expense is worthwhile, To complain about a current provider, To explain a mistake in a monthly report]
+        prompt: Why does the woman say, "that filling would have brought in two hundred dollars"?
+        options: [To propose a fee for absent patients, To argue that a purchase is worthwhile, To complain that a treatment is underpriced, To correct a figure in a report]
         answer: B
         skill: implied-meaning
         difficulty: hard
-        evidence: [we've just spent so much on the new X-ray machine, One missed appointment costs us more than a month of the service]
+        evidence: [we've just spent so much on the new X-ray machine, that filling would have brought in two hundred dollars]
         explanation:
           en: >-
-            He worries about spending, and she answers that the software would save more than it costs. She does not suggest charging patients, they have no provider yet, and no report is discussed.
+            He hesitates to spend money on the software, so she points out how much they lose on one missed appointment: the software would pay for itself. She does not suggest charging absent patients or raising the price of a filling, and no report is discussed.
           vi: >-
-            Bác sĩ ngại tốn tiền, nên cô đáp rằng phần mềm giúp tiết kiệm nhiều hơn chi phí bỏ ra, tức là đáng tiền (worthwhile). Cô không đề xuất thu phí bệnh nhân; phòng khám chưa dùng nhà cung cấp nào; và không có báo cáo nào được nhắc tới.
+            Bác sĩ ngại chi tiền mua phần mềm, nên cô nêu số tiền phòng khám mất chỉ vì một bệnh nhân bỏ hẹn, ý nói phần mềm đáng mua (worthwhile). Cô không đề xuất thu phí người bỏ hẹn, không chê giá trám răng quá thấp, và cũng không có báo cáo nào được nhắc tới.
       - id: p3-07-03
         prompt: What does the man ask the woman to do?
         options: [Contact her former employer, Reschedule Friday's patients, Gather some price quotes, Return a machine]

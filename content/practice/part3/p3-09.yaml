@@ -77,17 +77,17 @@ groups:
           vi: >-
             "Chilly" nghĩa là se lạnh, chỉ đồng âm với "chili" (ớt) chứ không nói về món cay. Chuyện yên tĩnh là do người đàn ông nêu ra, và cô không lo về cỡ bàn.
       - id: p3-09-06
-        prompt: What does a symbol on the menu indicate?
-        options: [Vegetarian options, Locally grown ingredients, Seafood specials, Dishes served with salad]
+        prompt: What does the man indicate about the menu?
+        options: [It has vegetarian options., It features local produce., It is mostly seafood., It was redesigned last year.]
         answer: A
         skill: inference
         difficulty: medium
         evidence: [One of my guests doesn't eat meat or fish, The suitable dishes are marked with a green leaf]
         explanation:
           en: >-
-            The leaf marks dishes suitable for someone who "doesn't eat meat or fish", that is, a vegetarian. That excludes seafood, and nothing links the leaf to salad or local farms.
+            It has dishes suitable for someone who "doesn't eat meat or fish", that is, a vegetarian. The green leaf marks those dishes, not local produce. Fish is only what her guest avoids, and it was the terrace that changed last year.
           vi: >-
-            Hình chiếc lá đánh dấu món dành cho người "doesn't eat meat or fish", tức món chay. Vậy không thể là hải sản; bài cũng không nói chiếc lá chỉ món kèm xa lát hay nông sản địa phương.
+            Thực đơn có món dành cho người "doesn't eat meat or fish", tức món chay. Hình chiếc lá đánh dấu các món đó chứ không phải nông sản địa phương. Cá chỉ là thứ vị khách không ăn, còn nơi được sửa sang năm ngoái là sân hiên (terrace), không phải thực đơn.
   - script:
       - man: So that's the whole apartment, Ms. Gill. What do you think?
       - woman: I love how much sun it gets. I illustrate children's books at home, so that matters more to me than space. But fourteen hundred a month is a bit more than I'd planned.

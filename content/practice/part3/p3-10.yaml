@@ -62,17 +62,17 @@ groups:
         | Quiet rooms | 19 |
     questions:
       - id: p3-10-04
-        prompt: Why is the most popular request impossible to meet?
-        options: [The director dislikes it., It would cost too much., A lease is about to end., There is not enough space.]
+        prompt: According to the woman, what has the landlord said?
+        options: [The rent is going up this year., Some work would cost too much., A lease is about to end., There is not enough space.]
         answer: D
         skill: detail
         difficulty: medium
         evidence: [the landlord has already told us there's no land for it]
         explanation:
           en: >-
-            "There's no land for it" means there is no space. The director only limits them to one change, without objecting to parking or its cost, and the landlord says nothing about a lease.
+            The landlord has said "there's no land for it", so there is no space for more parking. It is the director who speaks of what they can afford this year, and the landlord says nothing about the rent or a lease.
           vi: >-
-            "There's no land for it" nghĩa là không còn đất làm chỗ đỗ xe. Giám đốc chỉ giới hạn một thay đổi trong năm chứ không phản đối hay chê bãi xe tốn kém; chủ nhà cũng không nói gì về hợp đồng thuê.
+            Chủ nhà đã nói "there's no land for it", tức không còn đất làm thêm chỗ đỗ xe. Người nhắc đến chi phí năm nay là giám đốc; chủ nhà không nói gì về việc tăng tiền thuê hay hợp đồng sắp hết hạn.
       - id: p3-10-05
         prompt: Look at the graphic. Which change do the speakers agree on?
         options: [Standing desks, More parking, A larger kitchen, Quiet rooms]

@@ -104,16 +104,16 @@ groups:
     questions:
       - id: p3-11-07
         prompt: What will the speakers do at the trade show?
-        options: [Judge a cooking contest, Greet visitors at the entrance, Demonstrate an appliance, Manage the food court]
+        options: [Hold a cooking contest, Sell a new line of soups, Demonstrate an appliance, Give away bottled water]
         answer: C
         skill: detail
         difficulty: medium
         evidence: [we'll be making soup to show off the new blender]
         explanation:
           en: >-
-            To "show off the new blender" is to demonstrate an appliance. The soup is not for a contest, the entrance was their place last time, and they will be beside the food court, not running it.
+            To "show off the new blender" is to demonstrate an appliance. The soup is made only for that, not for a contest or for sale, and they need water to rinse the blender, not to give away.
           vi: >-
-            "Show off the new blender" (giới thiệu máy xay mới) tức là trình diễn một thiết bị gia dụng. Họ nấu súp không phải để thi; lối vào là vị trí của lần trước; và họ chỉ ở cạnh khu ăn uống chứ không quản lý khu đó.
+            "Show off the new blender" (giới thiệu máy xay mới) tức là trình diễn một thiết bị gia dụng. Họ nấu súp chỉ để giới thiệu máy, không phải để thi hay để bán; còn nước dùng để tráng máy chứ không phải để phát cho khách.
       - id: p3-11-08
         prompt: Look at the graphic. Which booth will the speakers reserve?
         options: [Booth 104, Booth 118, Booth 205, Booth 231]

@@ -128,4 +128,4 @@ groups:
           en: >-
             A "policy" that "covers" damage and theft is insurance, so the certificate is proof of it, not a gift. Nothing has been rented, and he simply tells her the shooting date.
           vi: >-
-            "Policy" mà "covers" (chi trả) khi đồ bị rơi vỡ hay mất cắp là hợp đồng bảo hiểm, nên "certificate" là giấy chứng nhận bảo hiểm chứ không phải phiếu quà tặng. Họ chưa thuê được gì nên không có biên lai, còn ngày quay anh chỉ nói miệng.
+            "Policy" ở đây là hợp đồng bảo hiểm, vì nó "covers" (chi trả) khi đồ bị rơi vỡ hay mất cắp. Do đó "certificate" là giấy chứng nhận bảo hiểm chứ không phải phiếu quà tặng. Họ chưa thuê được gì nên không có biên lai, còn ngày quay anh chỉ nói miệng.

@@ -91,7 +91,7 @@ groups:
           en: >-
             An app will replace paper forms for getting "travel costs paid back", that is, for claiming expenses. No budget is cut, the phones themselves stay, and the sales team only tested the app.
           vi: >-
-            Ứng dụng sẽ thay mẫu giấy trong việc "get your travel costs paid back" (xin hoàn công tác phí), tức "claim expenses". Ngân sách không bị cắt, điện thoại không bị thay, còn đội bán hàng chỉ dùng thử ứng dụng chứ không đổi chỉ tiêu.
+            Nhân viên sẽ dùng ứng dụng thay cho mẫu giấy để "get your travel costs paid back" (xin hoàn công tác phí), tức "claim expenses". Ngân sách không bị cắt, điện thoại không bị thay, còn đội bán hàng chỉ dùng thử ứng dụng chứ không đổi chỉ tiêu.
       - id: p4-01-08
         prompt: What benefit does the speaker mention?
         options: [Fewer lost receipts, Lower paper costs, Faster payments, Shorter trips]

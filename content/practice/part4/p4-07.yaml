@@ -46,7 +46,7 @@ groups:
           en: >-
             A card that "can be seen through the windshield" is on display. Eight o'clock is the deadline for leaving the garage, not the supermarket, and no purchase or registration is required.
           vi: >-
-            Thẻ cư dân phải "be seen through the windshield" (nhìn thấy được qua kính chắn gió), tức phải để lộ ra. Tám giờ là hạn đưa xe khỏi nhà xe chứ không phải khỏi siêu thị; cư dân không cần mua hàng hay đăng ký.
+            Thẻ cư dân phải "be seen through the windshield" (nhìn thấy được qua kính chắn gió), tức phải đặt thẻ ở chỗ dễ thấy (display). Tám giờ là hạn đưa xe khỏi nhà xe chứ không phải khỏi siêu thị; cư dân không cần mua hàng hay đăng ký.
   - script:
       - man: You've reached stop fourteen on the Farnham Gallery audio tour. The painting in front of you, Harbor at Dawn, hung in a hotel dining room for sixty years, and everyone took it for a student's copy. Then, when it was sent out for cleaning, the signature of Isabel Fontaine herself appeared under the dirt. The hotel's owners could have sold it for a fortune, but they chose to give it to us instead. Notice the tiny red boat on the left, which Fontaine included in all her pictures of the sea. To hear her granddaughter talk about that boat, press the green button.
     questions:

@@ -25,16 +25,16 @@ groups:
             Đây là bữa tiệc của lễ trao giải "Small Business Awards". Nhà hàng chỉ là nơi tổ chức lần đầu; khách được phục vụ món ăn chứ không học nấu; và không ai nghỉ hưu.
       - id: p4-14-02
         prompt: What is different about this year's event?
-        options: [More judges were appointed., Only local firms could enter., Results will come before the meal., The public chose the winners.]
+        options: [It is being held in a restaurant., Only local firms could take part., The meal will be served at the end., The public made a decision.]
         answer: D
         skill: detail
         difficulty: hard
         evidence: ['In the past, a panel of judges picked our winners. This year, for the first time, we left it to local residents']
         explanation:
           en: >-
-            In "we left it to local residents", "it" is picking the winners. The judges were replaced, not added to. "Local" describes the voters rather than a new rule for firms, and the results come after the meal.
+            In "we left it to local residents", "it" is picking the winners, so the public decided. "Local" describes the voters rather than a new rule for firms. A restaurant is where the dinner began ten years ago, and the meal comes before the results, not at the end.
           vi: >-
-            Trong "we left it to local residents" (giao cho người dân địa phương), "it" là việc chọn người thắng giải. Ban giám khảo được thay thế chứ không tăng thêm. "Local" nói về người bình chọn, không phải điều kiện dự giải mới; kết quả công bố sau bữa ăn.
+            Trong "we left it to local residents" (giao cho người dân địa phương), "it" là việc chọn người thắng giải, tức công chúng là người quyết định. "Local" nói về người bình chọn, không phải điều kiện dự giải mới. Nhà hàng là nơi tổ chức mười năm trước, còn bữa ăn diễn ra trước phần công bố kết quả chứ không phải cuối buổi.
       - id: p4-14-03
         prompt: Look at the graphic. Which cards should be held up now?
         options: [The red cards, The blue cards, The yellow cards, The white cards]
