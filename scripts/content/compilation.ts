@@ -54,7 +54,10 @@ export class Compilation {
     this.unread.delete(path);
     const bytes = readFileSync(place.file);
     if (!isUtf8(bytes)) return this.report(place, 'save the file as UTF-8');
-    return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n').normalize('NFC');
+    const text = new TextDecoder().decode(bytes);
+    if (!text.trim()) return this.report(place, 'the file is empty');
+    // No-break spaces come unseen with pasted text, and would keep a line from wrapping.
+    return text.replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ').normalize('NFC');
   }
 
   /** Gives nothing, and keeps none of the file's media, if reading or `build` finds a fault. */

@@ -8,6 +8,7 @@ describe('a sound course', () => {
     'a byte-order mark': (text) => `\uFEFF${text}`,
     CRLF: (text) => text.replaceAll('\n', '\r\n'),
     'decomposed accents': (text) => text.normalize('NFD'),
+    'no-break spaces': (text) => text.replaceAll(' ', '\u00A0'),
   };
 
   it.each(Object.entries(savings))('is the same when saved with %s', (_, save) => {
@@ -68,8 +69,16 @@ describe('a faulty file', () => {
     expect(faultsOf({ [added]: '' }, named)).toEqual([fault(cause)]);
   });
 
+  it('cannot retire one part of a form', () => {
+    const path = 'tests/full-1/part5.yaml';
+    const part = `retired: true\n${SAMPLE[setOf(5)]?.replace('p5-99', 'ft1-p5')}`;
+    expect(faultsOf({ [path]: part }, path)).toContainEqual(fault('in its form.yaml'));
+  });
+
   itReports(setOf(5), [
     ['check the indentation', 'Tenants ____', 'Note: Tenants ____'],
+    ['Tabs are not allowed', '    answer', '\tanswer'],
+    ['the file is empty', /[^]*/, ''],
     ['is cut from the value', 'rental office', 'office #2'],
     ['starts with "*"', 'Tenants ____', '*Tenants ____'],
     ['starts with "&"', 'Tenants ____', '&Tenants ____'],
@@ -95,6 +104,9 @@ describe('a faulty file', () => {
 
   itReports(WORDS, [
     ['headword "enlarge" is already used at', 'word: deposit', 'word: Enlarge'],
+    ['must be English letters', 'word: deposit', 'word: deposit.'],
+    ['needs a "picture"', 'picture: [money-bag]', '', 'word: deposit'],
+    ['scenes/vault.yaml is missing', 'picture: [money-bag]', 'scene: vault'],
     ['no emoji is named "cash-bag"', 'money-bag', 'cash-bag'],
     ['without slashes', 'dɪˈpɑːzɪt', '/dɪˈpɑːzɪt/'],
     ['must be ARPAbet', 'pos: verb', 'pos: verb\n    say: { plan: plan }', 'say:'],

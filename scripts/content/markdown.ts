@@ -28,7 +28,6 @@ function renderFile(compilation: Compilation, path: string) {
     compilation.report(new Place(file, () => lineIndex + 1), cause);
 
   const tokens = markdown.parse(source, {});
-  if (tokens.length === 0) report(0, 'the file is empty');
   let [line, columns] = [0, 0];
   for (const { type, tag, map, content } of tokens) {
     line = map?.[0] ?? line;

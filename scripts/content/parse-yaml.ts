@@ -51,7 +51,7 @@ function findMisreadings(document: Document) {
       if (type === 'PLAIN' && comment) {
         found.push({
           offset: range[1],
-          cause: `" #${comment.split('\n')[0]}" is cut from the value; quote the value`,
+          cause: `" #${comment.split('\n')[0]}" is cut from the value; quote the value, or give a comment its own line`,
         });
       }
       if (anchor) found.push({ offset: range[0], cause: 'quote a value that starts with "&"' });

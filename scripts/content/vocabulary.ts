@@ -11,6 +11,10 @@ import { gapSentence } from './question-schemas';
 import { toAscii } from './text';
 
 const pos = z.enum(PARTS_OF_SPEECH);
+const spelling = text.refine(
+  (word) => /^[a-z]+([ '’-][a-z]+)*$/.test(toAscii(word)),
+  'must be English letters, with no punctuation around them',
+);
 const emoji = text.refine(hasEmoji, { error: ({ input }) => `no emoji is named "${input}"` });
 
 const exampleSchema = z.strictObject({
@@ -22,7 +26,7 @@ const exampleSchema = z.strictObject({
 
 const wordSchema = exampleSchema
   .extend({
-    word: text,
+    word: spelling,
     pos,
     ipa: text.regex(/^[^/[\]]*$/, 'write it without slashes or brackets'),
     meaning: localized,

@@ -14,6 +14,9 @@ describe('lengths', () => {
   itReports(setOf(5), [
     ['words in the sentence: 4, expected 12 to 25', /expire in June.*/, 'expire.'],
   ]);
+  itReports(setOf(3), [['expected 70 to 115', 'Hello', 'word '.repeat(50), 'script:']]);
+  itReports(setOf(4), [['expected 75 to 115', /woman2: .*/g, 'woman2: Hello.', 'script:']]);
+  itReports(setOf(6), [['expected 80 to 130', '__(1)__', 'word '.repeat(60), 'passages:']]);
   itReports(SUBTOPIC, [['words in the sentence: 4', /repaired the.*/, 'left.']]);
   itReports(setOf(7), [
     ['expected 60 to 300', 'Collect', 'word '.repeat(300), 'passages:'],
@@ -77,6 +80,8 @@ describe('languages', () => {
 describe('spoken text', () => {
   itReports(setOf(2), [
     ['spell out "$40."', 'reasonable price.', 'reasonable $40.', 'id: p2-99-01'],
+    ['spell out "№"', 'reasonable price.', 'reasonable № two.', 'id: p2-99-01'],
+    ['spell out "цена."', 'reasonable price.', 'reasonable цена.', 'id: p2-99-01'],
     ['"read" has two pronunciations', 'say: { read: r eh1 d }', '', 'id: p2-99-01'],
   ]);
 });

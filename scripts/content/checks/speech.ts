@@ -3,7 +3,7 @@ import { spokenWords } from '../text';
 import type { Check } from './check';
 
 const UNSPEAKABLE =
-  /\S*(?:[\d$€£%&@#/*_+=<>[\]]|\b(?:[ap]\.m|[AP]\.M|St|Ave|Rd|Inc|Ltd|Co|Corp|Dept|etc|e\.g|vs)\.)\S*/;
+  /\S*(?:[\p{N}\p{S}%&@#/*_[\]]|(?!\p{Script=Latin})\p{L}|\b(?:[ap]\.m|[AP]\.M|St|Ave|Rd|Inc|Ltd|Co|Corp|Dept|etc|e\.g|vs)\.)\S*/u;
 
 /** Both readings of these are common, and the engine cannot tell which is meant. */
 const HETERONYM =
