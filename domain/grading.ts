@@ -19,6 +19,7 @@ export const isWordActivity = (activity: Activity) => WORD_ACTIVITIES.includes(a
 
 function gradeWord({ activity, itemId, choice }: AnswerGiven, topic: VocabTopic): Grade | null {
   if (!isWordActivity(activity) || typeof choice !== 'string') return null;
+  if (!findById(topic.words, itemId)) return null;
   return {
     correct: choice === itemId,
     refId: topic.id,

@@ -1,3 +1,15 @@
+import type { Passage, PassageBlock } from './content';
+
+const anyQuotes = (texts: string[], quotes: readonly string[]) =>
+  texts.some((text) => quotes.some((quote) => text.includes(quote)));
+
+export const blockQuotes = (block: PassageBlock, quotes: readonly string[]) =>
+  anyQuotes(block.type === 'table' ? block.rows.flat() : [block.text], quotes);
+
+export const passageQuotes = ({ title, fields, blocks }: Passage, quotes: readonly string[]) =>
+  anyQuotes([title ?? '', ...fields.map(({ value }) => value)], quotes) ||
+  blocks.some((block) => blockQuotes(block, quotes));
+
 /** Cuts a text into pieces, marking those that lie within any of the quotes. */
 export function splitOnQuotes(text: string, quotes: readonly string[]) {
   const ranges = quotes

@@ -58,6 +58,8 @@ export function setForSkill({ state, catalog }: Learner, skill: string, part: Pa
   )[0];
 }
 
+export type WeakSkill = ReturnType<typeof weakSkills>[number];
+
 /** The notebook's pages, one for each part and skill, the fullest first. */
 export function weakSkills(notebook: Mistake[]) {
   const parts = [...new Set(notebook.map(({ part }) => part))];

@@ -28,6 +28,21 @@ export function pagesOf<Group extends PaperGroup>(
   return pages;
 }
 
+/** Some of the questions, one to a page, under the numbers that they had. */
+export const singlePages = <Group extends PaperGroup>(
+  pages: Page<Group>[],
+  isKept: (questionId: string) => boolean,
+) =>
+  pages.flatMap(({ group, questions, number }): Page<Group>[] =>
+    questions.flatMap((question, index) =>
+      isKept(question.id) ? { group, questions: [question], number: number + index } : [],
+    ),
+  );
+
+/** The number of the question that the learner has reached. */
+export const positionOn = ({ number, questions }: Page, answers: Record<string, unknown>) =>
+  number + Math.min(questions.filter(({ id }) => id in answers).length, questions.length - 1);
+
 /** Grammar practice has the shape of Part 5. */
 export const asSentenceGroups = (questions: Question[]): QuestionGroup[] =>
   questions.map((question) => ({

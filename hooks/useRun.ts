@@ -16,9 +16,9 @@ export function useRun(activity: Activity, length: number, refId?: string) {
     return (state && refId && openRun(state, activity, refId, length)) || fresh();
   });
 
-  function answer(source: AnswerSource, itemId: string, choice: Choice, assisted = false) {
+  function answer(sources: AnswerSource[], itemId: string, choice: Choice, assisted = false) {
     const given: AnswerGiven = { type: 'answer', activity, runId: id, itemId, choice, assisted };
-    const grade = gradeAnswer(given, source);
+    const grade = sources.map((source) => gradeAnswer(given, source)).find(Boolean);
     if (!grade || itemId in choices) return;
     session.record({ ...given, ...grade });
     setRun((run) => ({ ...run, choices: { [itemId]: choice, ...run.choices } }));

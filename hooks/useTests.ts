@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { resumableAttemptId } from '@/domain/attempts';
 import { mediaOfGroups } from '@/domain/downloads';
@@ -49,6 +49,9 @@ export function useResult(attemptId: string) {
     queryKey: ['result', attemptId],
     queryFn: () => sittings.resultOf(attemptId),
   });
+  // A later sync may score the paper while this screen still shows the failure.
+  const retry = useEffectEvent(() => query.isError && query.refetch({ cancelRefetch: false }));
+  useEffect(() => void (waiting || retry()), [waiting]);
   return { query, waiting };
 }
 

@@ -52,6 +52,15 @@ export type Destination = { [Name in StackRoute]: [Name, Routes[Name]] }[StackRo
 
 export const useStack = () => useNavigation<NativeStackNavigationProp<Routes>>();
 
+/** Returns to Home, and from there opens a destination if one is given. */
+export function useStartOver() {
+  const { popTo, push } = useStack();
+  return (destination?: Destination) => {
+    popTo('Main', { screen: 'Home' });
+    if (destination) push(...destination);
+  };
+}
+
 interface RouteFacts {
   path: string;
   /** Behind the Expired gate. */

@@ -11,10 +11,13 @@ interface Props {
   tone?: Tone;
   /** As tall as a `Button` beside it. */
   large?: boolean;
+  /** Reaches into its card's padding, so that a line of text beside it does not grow. */
+  inset?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone = 'plain', large, disabled }: Props) {
+export function IconButton(props: Props) {
+  const { icon, label, onPress, tone = 'plain', large, inset, disabled } = props;
   const { ink, fill } = tones[tone];
   return (
     <Touchable
@@ -25,6 +28,7 @@ export function IconButton({ icon, label, onPress, tone = 'plain', large, disabl
         styles.button,
         { backgroundColor: fill, borderColor: tone === 'plain' ? colors.border : fill },
         large && styles.large,
+        inset && styles.inset,
         disabled && styles.disabled,
       ]}
     >
@@ -36,5 +40,6 @@ export function IconButton({ icon, label, onPress, tone = 'plain', large, disabl
 const styles = StyleSheet.create({
   button: { height: sizes.touch, alignItems: 'center', borderRadius: radii.button, borderWidth: 1 },
   large: { width: sizes.button, height: sizes.button },
+  inset: { margin: -10 },
   disabled: { opacity: 0.4 },
 });

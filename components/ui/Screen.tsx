@@ -1,10 +1,11 @@
-import { createContext, use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/theme';
 import { useText } from '@/locales/useText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { Scroll } from './Scroll';
 import { Text } from './Text';
 
 /** What the navigator adds to each screen under it. */
@@ -61,20 +62,6 @@ export function ScreenFrame({ title, trailing, footer, children }: ScreenProps) 
   );
 }
 
-export function Scroll({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
-  return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      style={styles.body}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 export function Screen({ children, ...frame }: ScreenProps) {
   return (
     <ScreenFrame {...frame}>
@@ -88,7 +75,7 @@ const styles = StyleSheet.create({
   topBar: { backgroundColor: colors.topBar, borderBottomWidth: 1, borderColor: colors.border },
   topBarRow: { minHeight: 60, paddingHorizontal: space.gutter, paddingVertical: space.xs },
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: space.gutter, padding: space.gutter },
+
   footer: {
     paddingHorizontal: space.gutter,
     paddingTop: space.md,
