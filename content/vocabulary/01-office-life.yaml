@@ -96,7 +96,7 @@ words:
         translation: Nhà sáng lập của chúng tôi đã xuất hiện trong một phim tài liệu về doanh nghiệp gia đình.
     gap:
       sentence: The lawyer read every page of the ____ before signing it.
-      distractors: [monument, instrument, environment]
+      distractors: [monument, department, environment]
   - word: department
     pos: noun
     ipa: dɪˈpɑːrtmənt

@@ -198,7 +198,7 @@ words:
         translation: Buổi phổ biến về an toàn bắt đầu lúc tám giờ.
     gap:
       sentence: We have only five minutes left, so please keep your comments ____.
-      distractors: [lengthy, narrow, recent]
+      distractors: [lengthy, steep, recent]
   - word: consensus
     pos: noun
     ipa: kənˈsensəs

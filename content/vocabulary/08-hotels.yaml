@@ -119,7 +119,7 @@ words:
         example: Tea is available in the reception area.
         translation: Có sẵn trà ở khu vực tiếp khách.
     gap:
-      sentence: The ____ at the hotel's front desk asked to see my passport.
+      sentence: The ____ at the hotel's front desk smiled as she handed back my passport.
       distractors: [reception, reservation, registration]
   - word: housekeeping
     pos: noun

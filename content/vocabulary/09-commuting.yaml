@@ -268,7 +268,7 @@ words:
         example: The city will increase the frequency of night buses.
         translation: Thành phố sẽ tăng tần suất xe buýt đêm.
     gap:
-      sentence: Bus service is very ____ here, with one arriving every four minutes.
+      sentence: Buses are very ____ on this route, with one arriving every four minutes.
       distractors: [fluent, fragile, rare]
   - word: vehicle
     pos: noun

@@ -266,7 +266,7 @@ words:
         translation: Chủ tịch đã nói vài lời mở đầu trước bữa tối.
     gap:
       sentence: 'Most of you have never met me, so allow me to ____ myself: I''m Farah, the new designer.'
-      distractors: [interrupt, produce, include]
+      distractors: [reduce, produce, include]
   - word: overview
     pos: noun
     ipa: ˈoʊvərvjuː

@@ -273,7 +273,7 @@ words:
         translation: Người sáng lập công ty chúng tôi khởi đầu là thợ mộc.
     gap:
       sentence: The house is slowly sinking because the ____ beneath it was laid on soft ground.
-      distractors: [ceiling, chimney, formation]
+      distractors: [ceiling, chimney, formula]
   - word: pave
     pos: verb
     ipa: peɪv

@@ -119,7 +119,7 @@ words:
         example: The shoe company wants to branch out into sportswear.
         translation: Công ty giày muốn lấn sang mảng quần áo thể thao.
     gap:
-      sentence: While this bank office is closed, customers can visit our ____ on King Street.
+      sentence: While the bank's main office is closed, customers can visit its ____ on King Street.
       distractors: [bunch, batch, breach]
   - word: establish
     pos: verb
