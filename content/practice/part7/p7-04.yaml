@@ -50,7 +50,7 @@ groups:
           en: >-
             "Only one" of Ms. Ito's two classes will meet, the one on Monday, so her Thursday Dance Fitness class is canceled. Ms. Jeong fills in on Monday, not Thursday, so yoga keeps its day. Her own Boxing Basics is not affected.
           vi: >-
-            Trong hai lớp của cô Ito, "only one" (chỉ một lớp) vẫn học là lớp thứ Hai, nên lớp Dance Fitness hôm thứ Năm sẽ nghỉ. Cô Jeong "fill in" (dạy thay) vào thứ Hai chứ không phải thứ Năm, nên lớp yoga không đổi ngày. Lớp Boxing Basics của cô Jeong không bị ảnh hưởng.
+            Cô Ito dạy hai lớp, nhưng tuần đó "only one" (chỉ một lớp) vẫn học. Đó là lớp thứ Hai, nên lớp Dance Fitness hôm thứ Năm sẽ nghỉ. Cô Jeong "fill in" (dạy thay) vào thứ Hai chứ không phải thứ Năm, nên lớp yoga không đổi ngày. Lớp Boxing Basics của cô Jeong không bị ảnh hưởng.
   - passages:
       - kind: email
         fields:

@@ -66,7 +66,7 @@ groups:
           en: >-
             Employees asked for a place "they could reach without driving", which implies that the current offices need a car. "Rows of unused desks" rules out crowding. Six years is how long the new building has been empty, and three days is how often most staff work from home, not a closure.
           vi: >-
-            Nhân viên mong một nơi "they could reach without driving" (đến được mà không cần lái xe), suy ra văn phòng hiện tại khó đi bằng phương tiện công cộng. Nhiều dãy bàn bỏ trống nên không thể là chật chội. Sáu năm là thời gian tòa nhà mới bị bỏ không, còn ba ngày là số ngày làm ở nhà chứ văn phòng không đóng cửa.
+            Nhân viên mong một nơi "they could reach without driving" (đến được mà không cần lái xe), suy ra văn phòng hiện tại khó đi bằng phương tiện công cộng. Nhiều dãy bàn bỏ trống nên không thể là chật chội. Sáu năm là thời gian bỏ trống của tòa nhà mà công ty sắp dọn đến, còn ba ngày là số ngày làm ở nhà chứ văn phòng không đóng cửa.
       - id: p7-06-05
         prompt: In which of the positions marked [1], [2], [3], and [4] does the following sentence best belong? "The reduction, about 30 percent, is deliberate."
         options: ['[1]', '[2]', '[3]', '[4]']
@@ -164,7 +164,7 @@ groups:
           en: >-
             The motor failed, and the company sends a newer model when "the necessary parts are no longer made", so that motor must be out of production. Her jar is "in perfect shape". No prices are given, and nothing suggests a commercial design.
           vi: >-
-            Bộ phận hỏng là mô-tơ, mà hãng đổi sang mẫu mới khi linh kiện "no longer made" (không còn sản xuất), nên mô-tơ của Swirl 300 đã ngừng sản xuất. Cối thủy tinh của bà vẫn nguyên vẹn. Các văn bản không nêu giá, cũng không nói máy được thiết kế để kinh doanh.
+            Bộ phận hỏng là mô-tơ, mà hãng đổi sang mẫu mới khi linh kiện "no longer made" (không còn sản xuất), nên mô-tơ của Swirl 300 đã ngừng sản xuất. Cối thủy tinh của bà vẫn nguyên vẹn. Các văn bản không nêu giá, cũng không nói đây là loại máy dành cho hàng quán.
       - id: p7-06-10
         prompt: What will be included with the new blender?
         options: [A bill for shipping, A spare set of blades, A report from the technicians, A part from the old machine]

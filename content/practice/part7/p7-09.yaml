@@ -24,17 +24,17 @@ groups:
           vi: >-
             "For one week" (trong một tuần), ông chỉ được cho mèo ăn đồ hộp hoặc hạt đã ngâm nước, đều là thức ăn mềm. Mèo chỉ cần ở trong nhà đến ngày mai. Việc làm sạch răng do phòng khám thực hiện, còn thứ tự tiêu (dissolve) là chỉ khâu chứ không phải thuốc.
       - id: p7-09-02
-        prompt: When should Mr. Nieves contact the clinic?
-        options: [If the cat seems tired tonight, When the medicine runs out, If the cat stops eating, When the stitches disappear]
+        prompt: Why is a follow-up visit unnecessary?
+        options: [No teeth had to be taken out., The cat has finished her medicine., No stitches need to be removed., The clinic will call Mr. Nieves instead.]
         answer: C
         skill: detail
         difficulty: easy
-        evidence: ['if she refuses meals for more than a day, call us']
+        evidence: ['There is no need to bring her back, since the stitches will dissolve by themselves']
         explanation:
           en: >-
-            He should call if she "refuses meals", that is, stops eating. Sleepiness tonight "is normal". Finishing the tablets and the stitches dissolving are both expected and need no call.
+            The stitches "will dissolve by themselves", so nobody has to remove them. One tooth was taken out, and the cat still has tablets to take. The clinic does not promise to call; it is Mr. Nieves who should phone if she stops eating.
           vi: >-
-            Ông cần gọi điện nếu mèo "refuses meals" (bỏ ăn). Tối nay mèo buồn ngủ là bình thường. Hết thuốc và chỉ khâu tự tiêu đều nằm trong dự kiến, không cần báo phòng khám.
+            Chỉ khâu "will dissolve by themselves" (sẽ tự tiêu) nên không cần quay lại cắt chỉ. Mèo đã bị nhổ một chiếc răng và vẫn còn phải uống thuốc. Phòng khám không hẹn gọi lại; chính ông Nieves mới là người cần gọi nếu mèo bỏ ăn.
   - passages:
       - kind: chat
         messages:
@@ -131,7 +131,7 @@ groups:
           en: >-
             It had completed projects "overseas" and has now built one here, so it has worked in more than one country. "None in this country" does not mean it had never built on water. The neighboring land and the talks about price involve the farm's owner, and no other bidder is mentioned.
           vi: >-
-            Công ty từng làm dự án "overseas" (ở nước ngoài) và nay làm thêm dự án này, nên đã hoạt động ở nhiều hơn một nước. "None in this country" chỉ có nghĩa là chưa làm trong nước, không phải chưa từng lắp pin nổi. Khu đất bên cạnh và chuyện giá cả liên quan đến chủ trang trại; bài không nhắc nhà thầu nào khác.
+            Công ty từng làm dự án "overseas" (ở nước ngoài) và nay làm thêm dự án này, nên đã hoạt động ở ít nhất hai nước. "None in this country" chỉ có nghĩa là chưa làm trong nước, không phải chưa từng lắp pin nổi. Khu đất bên cạnh và chuyện giá cả liên quan đến chủ trang trại; bài không nhắc nhà thầu nào khác.
       - id: p7-09-09
         prompt: The word "dropped" in paragraph 4 is closest in meaning to
         options: [withdrew, delivered, lowered, spilled]

@@ -66,17 +66,17 @@ groups:
           vi: >-
             Hợp đồng thuê sắp hết hạn và ông viết "we very much hope that you will stay", tức là mời bà gia hạn. Không có khoản nào quá hạn. Bà thuê từ ngày khu mua sắm mở cửa nên không phải khách mới, và chính bà mới là người phàn nàn về lối vào.
       - id: p7-12-04
-        prompt: What is an advantage of the three-year option?
-        options: [It includes a larger shop., It lowers the rent each year., It can be canceled at any time., It avoids a price increase.]
+        prompt: What would the monthly rent be under the three-year option?
+        options: ['$2,050 in all three years', '$1,900 at first and $2,050 later', '$2,050 at first and $1,900 later', '$1,900 in all three years']
         answer: D
         skill: detail
         difficulty: medium
-        evidence: [A three-year renewal would keep it at the present figure for the whole term]
+        evidence: ['raise your monthly rent from $1,900 to $2,050', A three-year renewal would keep it at the present figure for the whole term]
         explanation:
           en: >-
-            It keeps the rent "at the present figure", while the one-year option raises it. The rent stays level and does not fall. The letter mentions neither a larger shop nor cancellation.
+            The three-year option keeps the rent "at the present figure", which is $1,900. $2,050 applies only to the one-year option. "For the whole term" rules out both a later rise and a later fall.
           vi: >-
-            Gia hạn ba năm thì tiền thuê giữ "at the present figure" (ở mức hiện tại), còn gia hạn một năm thì bị tăng. Giá giữ nguyên chứ không giảm dần. Thư không nhắc đến mặt bằng rộng hơn hay quyền hủy hợp đồng.
+            Gia hạn ba năm thì tiền thuê giữ "at the present figure" (ở mức hiện tại), tức $1,900. Mức $2,050 chỉ áp dụng khi gia hạn một năm. "For the whole term" (trong suốt thời hạn thuê) cho thấy về sau giá không tăng cũng không giảm.
       - id: p7-12-05
         prompt: In which of the positions marked [1], [2], [3], and [4] does the following sentence best belong? "Whichever term you choose, we will have that put right this spring."
         options: ['[1]', '[2]', '[3]', '[4]']

@@ -60,7 +60,7 @@ groups:
             Cô đang "hanging the contest finalists" (treo các ảnh vào chung kết) ở sảnh, tức là chuẩn bị triển lãm. Giám khảo chiều mới đến, ngọn hải đăng là nội dung một bức ảnh dự thi, còn người gặp nhà tài trợ là anh Marchand.
       - id: p7-16-04
         prompt: Why is one photograph not in the crate?
-        options: [It was withdrawn by its owner., It was sent to the wrong address., It is having a repair done., It was left off a list.]
+        options: [It was withdrawn by its owner., It was sent to the wrong address., It was taken to be repaired., It was left off a list.]
         answer: C
         skill: detail
         difficulty: medium

@@ -24,17 +24,17 @@ groups:
           Comments: I had to give a sales presentation the morning after I landed and had only the jeans I had traveled in. Your agent at the airport could not have been kinder. However, the tracking page still said "Searching" two days after my suitcase had been brought to my hotel. If the receptionist had not happened to mention it, I would not have known that it was there. Please send the payment to my bank account rather than issuing a travel voucher.
     questions:
       - id: p7-18-01
-        prompt: What should passengers do first if a bag does not arrive?
-        options: [Wait for 24 hours, Notify staff at the airport, Send in their receipts, Telephone their hotel]
+        prompt: How long after a flight do passengers have to claim their expenses?
+        options: [One month, Three weeks, Ten business days, Twenty-four hours]
         answer: B
         skill: detail
         difficulty: easy
-        evidence: [report a missing bag at our service desk before you leave the airport]
+        evidence: [Claims must be submitted within 21 days of the flight]
         explanation:
           en: >-
-            They should report it "at our service desk" before leaving. Twenty-four hours is how long most searches take. Receipts come later, with a claim, and the hotel is only a place of delivery.
+            Claims are due "within 21 days of the flight", which is three weeks, so one month would be too late. Ten business days is how soon the airline aims to reply, and 24 hours is the time in which most bags are found.
           vi: >-
-            Hành khách phải báo "at our service desk" (tại quầy dịch vụ) trước khi rời sân bay. 24 giờ là thời gian thường tìm thấy hành lý. Hóa đơn nộp sau, khi xin hoàn tiền, còn khách sạn chỉ là nơi hãng giao hành lý đến.
+            Hành khách phải gửi yêu cầu hoàn tiền "within 21 days of the flight" (trong vòng 21 ngày sau chuyến bay), tức ba tuần; để đến một tháng là quá hạn. Mười ngày làm việc là thời gian hãng dự kiến trả lời, còn 24 giờ là thời gian thường tìm thấy hành lý.
       - id: p7-18-02
         prompt: On the Web page, the word "follow" in paragraph 1 is closest in meaning to
         options: [obey, imitate, come after, monitor]
@@ -82,7 +82,7 @@ groups:
           en: >-
             The tracking page "still said" that the search was on after her bag had been delivered. The agent "could not have been kinder", which is praise. The bag reached the right hotel, and she only asks not to be given a voucher.
           vi: >-
-            Va li đã được giao mà trang theo dõi vẫn hiện "Searching", tức là thông tin không được cập nhật. "Could not have been kinder" là lời khen nhân viên hết sức tử tế. Va li đến đúng khách sạn, và cô chỉ đề nghị đừng trả bằng phiếu bay.
+            Va li đã được giao mà trang theo dõi vẫn hiện "Searching", tức là thông tin không được cập nhật. "Could not have been kinder" là lời khen nhân viên hết sức tử tế. Va li đến đúng khách sạn, và cô chỉ đề nghị đừng hoàn tiền bằng phiếu mua vé (travel voucher).
   - passages:
       - kind: web-page
         title: Private Events at the Nautilus Aquarium

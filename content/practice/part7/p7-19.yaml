@@ -20,17 +20,17 @@ groups:
           vi: >-
             "Starting Monday, booths must be booked" là quy định mới về việc đặt chỗ. Laptop và bữa trưa chỉ là ví dụ cho tình trạng chiếm chỗ. Các buồng đều cách âm, và thông báo không phàn nàn về tiếng ồn.
       - id: p7-19-02
-        prompt: What should a member do to make a one-hour call?
-        options: [Ask at the front desk, Borrow a tablet, Wait until Monday, Go to a meeting room]
+        prompt: What is suggested about the meeting rooms?
+        options: [They have a 45-minute time limit., 'They close at 4:00 P.M. every day.', They are located next to the front desk., They cost money to use in the morning.]
         answer: D
         skill: inference
         difficulty: medium
-        evidence: [for no more than 45 minutes at a time, 'For longer calls, please use a meeting room']
+        evidence: ['These are free of charge after 4:00 P.M.']
         explanation:
           en: >-
-            An hour is over the 45-minute limit, and "longer calls" belong in a meeting room. The front desk keeps belongings left behind, the tablets are for booking, and Monday is when the limit begins.
+            The rooms are "free of charge after 4:00 P.M.", which implies a fee earlier in the day and shows that they stay open past that hour. The 45-minute limit is for the booths. The front desk is mentioned only as the place where belongings are taken.
           vi: >-
-            Một giờ vượt mức 45 phút, mà "longer calls" thì phải dùng phòng họp. Quầy lễ tân là nơi giữ đồ bỏ lại, máy tính bảng dùng để đặt buồng, còn thứ Hai là ngày quy định bắt đầu có hiệu lực.
+            Phòng họp "free of charge after 4:00 P.M." (miễn phí sau 4 giờ chiều), suy ra dùng buổi sáng thì mất phí, và sau 4 giờ phòng vẫn mở. Giới hạn 45 phút là của buồng điện thoại. Quầy lễ tân chỉ được nhắc đến là nơi giữ đồ bỏ lại.
   - passages:
       - kind: letter
         title: Millbrook Farm Veterinary Practice
