@@ -1,0 +1,106 @@
+import { newAttempt, openAttempt } from '../../domain/attempts';
+import { isOffered, type QuestionGroup } from '../../domain/content';
+import type { Choice, RunActivity, StudyEvent } from '../../domain/events';
+import type { LearnerDraft } from '../../domain/learner';
+import type { Answers } from '../../domain/paper';
+import { MID_QUIZ_WORDS } from '../../domain/progress';
+import { applyEvents } from '../../domain/reducer';
+import { newLearner, type Zone } from '../../domain/state';
+import { applyResult, markPaper, resultOf } from '../../domain/submission';
+import type { Library } from '../../functions/src/library';
+
+export type Answerer = (groups: QuestionGroup[]) => Answers;
+
+// No score or plan depends on the date, so the clock stands still and the trial never ends.
+const NOW = Date.UTC(2027, 0, 4);
+const UTC: Zone = {
+  name: 'UTC',
+  changedAt: null,
+  offsets: [{ from: 0, minutes: 0 }],
+  knownUntil: Infinity,
+};
+const CONTENT_KINDS = {
+  set: 'set',
+  mid: 'vocab',
+  end: 'vocab',
+  theory: 'subtopic',
+  practice: 'subtopic',
+} as const;
+
+export type Account = ReturnType<typeof openAccount>;
+
+/** A new learner's records, changed by the same rules that the server calls. */
+export function openAccount(library: Library) {
+  const { catalog } = library;
+  // The rules write straight to this state: nothing here needs the copies that `evolve` makes.
+  const learner: LearnerDraft = {
+    state: newLearner(NOW, UTC, catalog.config),
+    catalog,
+    now: NOW,
+    journal: { ledger: [], closedDays: [] },
+  };
+  let idsMade = 0;
+  const newId = () => String(++idsMade);
+
+  function send(event: StudyEvent) {
+    const graded = library.grade(event);
+    if (!graded) throw new Error(`The course refused an event: ${JSON.stringify(event)}`);
+    applyEvents(learner, [graded]);
+  }
+
+  function sendRun(activity: RunActivity, choices: [itemId: string, choice: Choice][]) {
+    const runId = newId();
+    for (const [itemId, choice] of choices) {
+      send({
+        id: newId(),
+        at: NOW,
+        type: 'answer',
+        activity,
+        runId,
+        itemId,
+        choice,
+        assisted: false,
+      });
+    }
+  }
+
+  return {
+    learner,
+
+    /** Words and grammar are always answered rightly: they open the checkpoint but feed no score. */
+    study(activity: RunActivity, id: string, answer: Answerer) {
+      const content = library.find({ kind: CONTENT_KINDS[activity], id });
+      if (!content) throw new Error(`The plan names "${id}", which is not in the course.`);
+      if ('groups' in content) {
+        sendRun(activity, Object.entries(answer(content.groups.filter(isOffered))));
+      } else if ('words' in content) {
+        const words = activity === 'mid' ? content.words.slice(0, MID_QUIZ_WORDS) : content.words;
+        for (const word of words) {
+          send({ id: newId(), at: NOW, type: 'wordViewed', topicId: id, wordId: word.id });
+        }
+        sendRun(
+          activity,
+          words.map((word) => [word.id, word.id]),
+        );
+      } else if ('lesson' in content) {
+        const questions = activity === 'theory' ? content.theory : content.practice;
+        send({ id: newId(), at: NOW, type: 'lessonRead', subtopicId: id });
+        sendRun(
+          activity,
+          questions.map((question) => [question.id, question.answerIndex]),
+        );
+      }
+    },
+
+    sit(kind: 'placement' | 'checkpoint', answer: Answerer) {
+      const attempt = newAttempt(learner, newId(), { kind }, library.forms);
+      openAttempt(learner, attempt);
+      const groups = library.groupsOf(attempt);
+      const marks = markPaper(groups, answer(groups));
+      const result = resultOf(learner, attempt, marks);
+      applyResult(learner, attempt, marks, result);
+      if (!result.score) throw new Error(`The ${kind} gave no score.`);
+      return { score: result.score, tallies: result.tallies };
+    },
+  };
+}
