@@ -1,4 +1,4 @@
-import { isOffered, questionsOf, type Course, type Localized } from './content';
+import { isOffered, questionsOf, type Course, type Localized, type VocabTopic } from './content';
 import type { Part } from './exam';
 import type { ConversionTable } from './scoring';
 
@@ -56,6 +56,11 @@ export interface Catalog {
 
 const titled = ({ id, title }: Titled): Titled => ({ id, title });
 
+export const outlineOfTopic = (topic: VocabTopic): VocabOutline => ({
+  ...titled(topic),
+  wordCount: topic.words.length,
+});
+
 export function outlineCourse(course: Course, config: ServerConfig, version: string): Catalog {
   const sets = course.sets.filter(isOffered);
   return {
@@ -68,9 +73,7 @@ export function outlineCourse(course: Course, config: ServerConfig, version: str
       number: sets.filter(({ part }) => part === set.part).indexOf(set) + 1,
       skills: questionsOf(set.groups.filter(isOffered)).map(({ skill }) => skill),
     })),
-    vocabTopics: course.vocabTopics
-      .filter(isOffered)
-      .map((topic) => ({ ...titled(topic), wordCount: topic.words.length })),
+    vocabTopics: course.vocabTopics.filter(isOffered).map(outlineOfTopic),
     grammarTopics: course.grammarTopics
       .filter(isOffered)
       .map((topic) => ({ ...titled(topic), subtopics: topic.subtopics.map(titled) })),

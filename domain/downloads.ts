@@ -1,8 +1,9 @@
 import { hasAccess } from './access';
 import type { Content, ContentRef } from './api';
 import type { MediaPath, PaperGroup } from './content';
-import { tasksOfDay } from './dailyTasks';
+import { mistakesToReview, tasksOfDay, wordsToReview } from './dailyTasks';
 import { todayOf, type Learner } from './learner';
+import type { Mistake } from './mistakes';
 import { planItems, type PlanItem } from './planProgress';
 import { activeMilestone } from './roadmap';
 import type { Task } from './state';
@@ -44,12 +45,22 @@ export function mediaOf(content: Content): MediaPath[] {
 export const contentOfPlan = (items: PlanItem[]) =>
   distinctRefs(contentOfTasks(items.flatMap(({ tasks }) => tasks)));
 
-/** Today's tasks, and the rest of the active plan. */
+export const contentOfWords = (words: { topicId: string }[]) =>
+  distinctRefs(words.map(({ topicId }) => ({ kind: 'vocab', id: topicId }) as const));
+
+export const contentOfMistakes = (mistakes: Mistake[]) =>
+  distinctRefs(
+    mistakes.map(({ part, refId }) => ({ kind: part ? 'set' : 'subtopic', id: refId }) as const),
+  );
+
+/** Today's tasks and reviews, and the rest of the active plan. */
 export function contentAhead(learner: Learner) {
   if (!hasAccess(learner) || learner.state.summary.target === null) return [];
   const plan = activeMilestone(learner.state)?.plan;
   return distinctRefs([
     ...contentOfTasks(tasksOfDay(learner, todayOf(learner)).tasks),
+    ...contentOfWords(wordsToReview(learner)),
+    ...contentOfMistakes(mistakesToReview(learner)),
     ...contentOfPlan(plan ? planItems(learner, plan) : []),
   ]);
 }

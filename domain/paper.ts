@@ -1,11 +1,14 @@
 import { HOUR } from './calendar';
 import { questionsOf, type PaperGroup, type QuestionGroup } from './content';
 import {
+  EXAM_QUESTIONS,
   EXAM_SECONDS_PER_QUESTION,
   hasSpokenOptions,
+  PARTS,
   sectionOf,
   SECTIONS,
   TEST_MINUTES,
+  TEST_QUESTIONS,
   type Part,
 } from './exam';
 
@@ -43,6 +46,16 @@ export const hasExpired = ({ startedAt }: { startedAt: number }, now: number) =>
 
 export const partTestMinutes = (part: Part, questionCount: number) =>
   Math.ceil((questionCount * EXAM_SECONDS_PER_QUESTION[part]) / 60);
+
+export function sizeOfTest(test: TestChoice) {
+  if (test.kind === 'part') {
+    const questions = EXAM_QUESTIONS[test.part];
+    return { questions, minutes: partTestMinutes(test.part, questions), parts: 1 };
+  }
+  const minutes =
+    test.kind === 'full' ? TEST_MINUTES.listening + TEST_MINUTES.reading : TEST_MINUTES[test.kind];
+  return { questions: TEST_QUESTIONS[test.kind], minutes, parts: PARTS.length };
+}
 
 /** Lists what may be sent, so that a new field of a question cannot leak by default. */
 function withoutKeys({ id, part, audio, image, passages, questions }: QuestionGroup): PaperGroup {

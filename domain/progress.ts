@@ -2,7 +2,7 @@ import { setsOfPart, type GrammarOutline, type VocabOutline } from './catalog';
 import type { Activity, RunActivity } from './events';
 import type { Part } from './exam';
 import type { Learner } from './learner';
-import { sortedBy } from './lists';
+import { sortedBy, sumOf } from './lists';
 import type { LearnerState } from './state';
 
 export const PASS_PERCENT = 80;
@@ -44,6 +44,9 @@ export const vocabQuizState = (state: LearnerState, topic: VocabOutline, quiz: V
     viewedWordIds(state, topic.id).length >= wordsNeededFor(quiz, topic),
   );
 
+export const quizToTake = (state: LearnerState, topic: VocabOutline) =>
+  VOCAB_QUIZZES.find((quiz) => vocabQuizState(state, topic, quiz) === 'open');
+
 export const isVocabTopicDone = (state: LearnerState, topic: VocabOutline) =>
   VOCAB_QUIZZES.every((quiz) => isDone(state, quiz, topic.id));
 
@@ -68,6 +71,23 @@ export const isSubtopicDone = (state: LearnerState, subtopicId: string) =>
 
 export const isGrammarTopicDone = (state: LearnerState, topic: GrammarOutline) =>
   topic.subtopics.every(({ id }) => isSubtopicDone(state, id));
+
+export function courseProgress({ state, catalog: { vocabTopics, grammarTopics } }: Learner) {
+  const countDone = <T>(items: T[], isFinished: (item: T) => boolean) => ({
+    done: items.filter(isFinished).length,
+    total: items.length,
+  });
+  const subtopics = grammarTopics.flatMap((topic) => topic.subtopics);
+  return {
+    words: {
+      done: sumOf(vocabTopics, ({ id }) => viewedWordIds(state, id).length),
+      total: sumOf(vocabTopics, ({ wordCount }) => wordCount),
+    },
+    vocabTopics: countDone(vocabTopics, (topic) => isVocabTopicDone(state, topic)),
+    grammarTopics: countDone(grammarTopics, (topic) => isGrammarTopicDone(state, topic)),
+    subtopics: countDone(subtopics, ({ id }) => isSubtopicDone(state, id)),
+  };
+}
 
 /** The latest unfinished run that still has one of `length` questions to answer. */
 export const openRun = (state: LearnerState, activity: Activity, refId: string, length: number) =>

@@ -34,6 +34,9 @@ export const activeMilestone = ({ summary }: LearnerState) =>
     (milestone): milestone is PlannedMilestone => stateOfMilestone(milestone) === 'active',
   );
 
+export const isPlanned = (state: LearnerState, kind: 'vocab' | 'grammar', id: string) =>
+  activeMilestone(state)?.plan[kind].some(({ topicId }) => topicId === id) ?? false;
+
 /** The larger of the baseline and the highest score that a checkpoint has confirmed. */
 export const levelOf = (state: LearnerState) =>
   Math.max(state.summary.baseline?.score ?? 0, ...passedMilestones(state).map((m) => m.toScore));

@@ -4,7 +4,12 @@ import type { Renewal } from '@/domain/api';
 import { Failure } from '@/domain/failure';
 import { isRefusal } from '@/domain/refusal';
 import { emulators } from '@/services/settings';
-import { testStore, unavailableStore, type PurchaseOutcome } from '@/services/subscriptions';
+import {
+  PURCHASE_OUTCOMES,
+  testStore,
+  unavailableStore,
+  type PurchaseOutcome,
+} from '@/services/subscriptions';
 import { deviceStorage } from '@/stores/device';
 import { useLearner } from './useLearner';
 import { useSession } from './useSession';
@@ -49,7 +54,11 @@ export function useRenewal() {
     products: useQuery({ queryKey: ['products', products], queryFn: store.listProducts }),
     /** Buys a product or, given none, restores. */
     order: useMutation({ mutationFn: (id: string | null) => (id ? buy(id) : restore()) }),
-    testControls: emulators && { outcome, setOutcome },
+    testControls: emulators && {
+      values: PURCHASE_OUTCOMES,
+      selected: outcome,
+      onSelect: (next: PurchaseOutcome) => setOutcome(next),
+    },
   };
 }
 

@@ -5,6 +5,7 @@ import { resumableAttemptId } from '@/domain/attempts';
 import { mediaOfGroups } from '@/domain/downloads';
 import { hasExpired, slotOf, type TestChoice } from '@/domain/paper';
 import { mediaStore } from '@/services/media';
+import type { OpenTest } from '@/stores/sittings';
 import { useLearner } from './useLearner';
 import { useSession } from './useSession';
 
@@ -38,6 +39,15 @@ export function useTestStart(test: TestChoice) {
     openAttemptId: goesOn ? paper?.attemptId : undefined,
     expired: !frozen && paper !== undefined && hasExpired(paper, learner.now),
   };
+}
+
+/** A test that was left midway on this device, and can still be taken up. */
+export function useUnfinishedPaper() {
+  const { sittings } = useSession();
+  const learner = useLearner();
+  const isResumable = ({ paper, sitting }: OpenTest) =>
+    !sitting.finishedAt && resumableAttemptId(learner, paper.test) === paper.attemptId;
+  return useStore(sittings.store, ({ tests }) => tests.find(isResumable)?.paper);
 }
 
 export function useResult(attemptId: string) {

@@ -3,30 +3,35 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { expiryDay, hasAccess } from '@/domain/access';
 import { isoDateOf, type Day } from '@/domain/calendar';
 import { findSubtopic, type Catalog } from '@/domain/catalog';
 import { GENERAL_SKILLS, type Language, type Localized } from '@/domain/content';
 import type { Part } from '@/domain/exam';
 import { reasonOf } from '@/domain/failure';
+import type { Learner } from '@/domain/learner';
 
 export type Wording = ReturnType<typeof wordingIn>;
 
 function wordingIn(language: Language, t: TFunction) {
   const local = (text: Localized) => text[language];
+  const date = (day: Day, pattern: 'full' | 'short' | 'month' = 'full') =>
+    format(parseISO(isoDateOf(day)), t(`format.${pattern}`));
   return {
     t,
     language,
     local,
     partTitle: (part: Part) => t('part.titled', { part, name: t(`part.name.${part}`) }),
-    date: (day: Day, pattern: 'full' | 'short' | 'month' = 'full') =>
-      format(parseISO(isoDateOf(day)), t(`format.${pattern}`)),
+    date,
+    access: (learner: Learner) =>
+      t(hasAccess(learner) ? 'account.until' : 'account.ended', { date: date(expiryDay(learner)) }),
     price: (vnd: number) =>
       t('format.price', { amount: String(vnd).replace(/\B(?=(\d{3})+$)/g, t('format.thousands')) }),
     problem: (error: unknown) => t(`problem.${reasonOf(error)}`),
     skillName(catalog: Catalog, skill: string) {
       const general = GENERAL_SKILLS.find((name) => name === skill);
       const title = findSubtopic(catalog, skill)?.title;
-      return general ? t(`skill.${general}`) : title ? local(title) : t('grammar.title');
+      return general ? t(`skill.${general}`) : title ? local(title) : t('shortcut.Grammar');
     },
   };
 }

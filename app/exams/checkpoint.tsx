@@ -1,5 +1,5 @@
 import { Readiness } from '@/components/roadmap/Readiness';
-import { Screen, StateView } from '@/components/ui';
+import { Locked } from '@/components/shell/Locked';
 import { readinessFor } from '@/domain/advice';
 import { isCheckpointOpen } from '@/domain/attempts';
 import type { TestChoice } from '@/domain/paper';
@@ -15,15 +15,7 @@ export function CheckpointScreen() {
   const learner = useLearner();
   const goal = activeMilestone(learner.state)?.toScore;
   if (!goal || !isCheckpointOpen(learner)) {
-    return (
-      <Screen title={t('test.checkpoint')}>
-        <StateView
-          icon="lock-closed"
-          title={t('status.locked')}
-          hint={t('problem.plan-unfinished')}
-        />
-      </Screen>
-    );
+    return <Locked title={t('test.checkpoint')} hint={t('problem.plan-unfinished')} />;
   }
   return (
     <TestIntro

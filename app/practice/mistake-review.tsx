@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { Loaded, Screen, StateView } from '@/components/ui';
 import { questionsOf, type GrammarSubtopic, type PracticeSet } from '@/domain/content';
 import { mistakesToReview } from '@/domain/dailyTasks';
-import { distinctRefs } from '@/domain/downloads';
+import { contentOfMistakes } from '@/domain/downloads';
 import { notebookOf, type Mistake } from '@/domain/mistakes';
 import { asSentenceGroups, pagesOf } from '@/domain/pages';
 import { useContents } from '@/hooks/useContent';
@@ -46,11 +46,7 @@ export function MistakeReviewScreen({ route: { params } }: ScreenProps<'MistakeR
           .slice(0, OF_ONE_SKILL_AT_ONCE)
       : mistakesToReview(learner),
   );
-  const query = useContents(
-    distinctRefs(
-      mistakes.map(({ part, refId }) => ({ kind: part ? 'set' : 'subtopic', id: refId }) as const),
-    ),
-  );
+  const query = useContents(contentOfMistakes(mistakes));
   const title = t('task.mistakes');
   if (mistakes.length === 0) {
     return (

@@ -9,6 +9,7 @@ import { useLearner } from '@/hooks/useLearner';
 import { useRun } from '@/hooks/useRun';
 import { useText } from '@/locales/useText';
 import type { ScreenProps } from '../navigation/routes';
+import { PracticeFlow } from './practice-flow';
 
 function SetPractice({ title, set }: { title: string; set: PracticeSet }) {
   const { t, partTitle } = useText();

@@ -22,14 +22,15 @@ export function Row({
   gap = 'sm',
   wrap,
   top,
+  spread,
   style,
   ...rest
-}: Props & { wrap?: boolean; top?: boolean }) {
+}: Props & { wrap?: boolean; top?: boolean; spread?: boolean }) {
   return (
     <Column
       {...rest}
       gap={gap}
-      style={[styles.row, wrap && styles.wrap, top && styles.top, style]}
+      style={[styles.row, wrap && styles.wrap, top && styles.top, spread && styles.spread, style]}
     />
   );
 }
@@ -49,4 +50,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   top: { alignItems: 'stretch' },
+  spread: { justifyContent: 'space-between' },
 });

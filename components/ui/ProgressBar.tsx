@@ -7,10 +7,11 @@ interface Props {
   share: number;
   label: string;
   color?: ColorName;
+  track?: ColorName;
   height?: number;
 }
 
-export function ProgressBar({ share, label, color = 'brand', height = 8 }: Props) {
+export function ProgressBar({ share, label, color = 'brand', track = 'track', height = 8 }: Props) {
   const progress = Math.min(1, share || 0);
   return (
     <View
@@ -29,7 +30,7 @@ export function ProgressBar({ share, label, color = 'brand', height = 8 }: Props
         borderRadius={height / 2}
         borderWidth={0}
         color={colors[color]}
-        unfilledColor={colors.track}
+        unfilledColor={colors[track]}
       />
     </View>
   );

@@ -1,0 +1,48 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Button } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import { dayOfIsoDate } from '@/domain/calendar';
+import { useText } from '@/locales/useText';
+
+/** Dates are written `2027-01-31`. */
+export interface DateFieldProps {
+  label: string;
+  value: string | null;
+  min: string;
+  max: string;
+  onChange(date: string): void;
+}
+
+export function DateField({ label, value, min, max, onChange }: DateFieldProps) {
+  const { date, language } = useText();
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon="calendar"
+        label={value ? date(dayOfIsoDate(value)) : label}
+        onPress={() => setPicking(!picking)}
+      />
+      {picking && (
+        <DateTimePicker
+          value={parseISO(value ?? min)}
+          minimumDate={parseISO(min)}
+          maximumDate={parseISO(max)}
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          locale={language}
+          accentColor={colors.brand}
+          onDismiss={() => setPicking(false)}
+          onValueChange={(_, picked) => {
+            setPicking(false);
+            onChange(format(picked, 'yyyy-MM-dd'));
+          }}
+        />
+      )}
+    </>
+  );
+}
