@@ -8,15 +8,16 @@ export function Readiness({ readiness, goal }: { readiness: Advice; goal: number
   const { t } = useText();
   const { verdict, estimate, helpMost } = readiness;
   const [first, second] = helpMost.map(({ part }) => part);
-  const standing = t(`readiness.${verdict}.why`, { ...estimate, goal });
+  const sentences = [
+    verdict !== 'unknown' && t('readiness.standing', { ...estimate, goal }),
+    verdict !== 'ready' && t('readiness.help', { first, second }),
+  ];
   return (
     <Banner
       tone={TONES[verdict]}
       icon="speedometer"
-      title={t(`readiness.${verdict}.title`)}
-      message={
-        verdict === 'ready' ? standing : `${standing} ${t('readiness.help', { first, second })}`
-      }
+      title={t(`readiness.${verdict}`)}
+      message={sentences.filter(Boolean).join(' ')}
     />
   );
 }
