@@ -13,11 +13,11 @@ runCommand(() => {
   const { course, faults } = compileCourse(CONTENT_DIR);
   if (faults[0]) throw new Error(`The course does not compile. ${formatFault(faults[0])}`);
 
-  console.log(
-    `Simulating ${learners} steady and ${learners} improving learners (${modelName}, seed ${seed}).`,
-  );
+  console.log(`Simulating the ${modelName} learner model with seed ${seed}...`);
   const world = createWorld(course, LEARNER_MODELS[modelName], seed);
-  const groups = measure(world, runCohorts(world, learners));
+  const cohorts = runCohorts(world, learners);
+  console.log(`${cohorts.steady.length} steady learners, ${cohorts.improving.length} improving.`);
+  const groups = measure(world, cohorts);
   for (const group of groups) console.log(`\n${formatGroup(group)}`);
 
   const misses = countMisses(groups);

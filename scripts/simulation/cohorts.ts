@@ -6,6 +6,8 @@ import type { World } from './world';
 export const GAIN_PER_MILESTONE = 50;
 /** Under every model's ceiling, so that each improving learner makes the whole gain. */
 const HIGHEST_FINAL_SCORE = 940;
+/** The lag is large beside its sampling error, so it needs fewer learners. */
+const IMPROVING_PER_STEADY = 0.25;
 
 export type Cohorts = ReturnType<typeof runCohorts>;
 
@@ -17,8 +19,10 @@ function drawWithRoomToImprove({ model, random, truth }: World): Ability {
   }
 }
 
-/** Learners whose ability holds still, and as many who improve as they study. */
+/** `size` learners whose ability holds still, and some more who improve as they study. */
 export const runCohorts = (world: World, size: number) => ({
   steady: times(size, () => travel(world, drawAbility(world.model, world.random), 0)),
-  improving: times(size, () => travel(world, drawWithRoomToImprove(world), GAIN_PER_MILESTONE)),
+  improving: times(Math.ceil(size * IMPROVING_PER_STEADY), () =>
+    travel(world, drawWithRoomToImprove(world), GAIN_PER_MILESTONE),
+  ),
 });

@@ -13,7 +13,7 @@ export function readOptions(args: string[]) {
   const { values } = parseArgs({
     args,
     options: {
-      learners: { type: 'string', default: '4000' },
+      learners: { type: 'string', default: '2000' },
       seed: { type: 'string', default: '1' },
       model: { type: 'string', default: 'typical' },
     },
