@@ -57,7 +57,7 @@ export function useRenewal() {
     testControls: emulators && {
       values: PURCHASE_OUTCOMES,
       selected: outcome,
-      onSelect: (next: PurchaseOutcome) => setOutcome(next),
+      onSelect: setOutcome,
     },
   };
 }

@@ -6,6 +6,7 @@ import { FUNCTIONS_REGION } from '@/domain/api';
 /** Set only by the scripts that start the emulators. */
 export const emulators = JSON.parse(process.env.EXPO_PUBLIC_EMULATORS || 'null') as {
   host: string;
+  app: number;
   auth: number;
   firestore: number;
   functions: number;
@@ -21,9 +22,11 @@ export const missingSettings = [
   ...(firebaseOptions.projectId ? [] : ['EXPO_PUBLIC_FIREBASE_PROJECT_ID']),
 ];
 
-export const mediaBaseUrl =
-  process.env.EXPO_PUBLIC_MEDIA_URL ||
-  `https://${FUNCTIONS_REGION}-${firebaseOptions.projectId}.cloudfunctions.net/media`;
+// Beside the emulators, the server that serves the app serves the media too.
+export const mediaBaseUrl = emulators
+  ? `${Platform.OS === 'web' ? '' : `http://${emulators.host}:${emulators.app}`}/media`
+  : process.env.EXPO_PUBLIC_MEDIA_URL ||
+    `https://${FUNCTIONS_REGION}-${firebaseOptions.projectId}.cloudfunctions.net/media`;
 
 export const googleClientId = Platform.select({
   ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,

@@ -8,8 +8,8 @@ interface Props<Value> {
   label: string;
   values: readonly Value[];
   selected: Value;
-  labelOf(value: Value): string;
-  onSelect(value: Value): void;
+  labelOf(value: NoInfer<Value>): string;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 export function Chips<Value extends string | number>(props: Props<Value>) {

@@ -6,7 +6,7 @@ import { Column } from './Layout';
 
 interface Props<Item> {
   items: readonly Item[];
-  keyOf(item: Item): string;
+  keyOf(item: NoInfer<Item>): string;
   draw(item: Item, index: number): ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
