@@ -14,10 +14,10 @@ import {
 import type { Tallies } from './scoring';
 import { noSetsFinished, type Milestone } from './state';
 
-function activateNext(draft: LearnerDraft) {
+function activateNext(draft: LearnerDraft, step = draft.state.summary.step) {
   const next = draft.state.summary.milestones.find(({ passedAt }) => passedAt === null);
   if (!next || next.plan) return;
-  next.plan = planDealer(draft)(next);
+  next.plan = { ...planDealer(draft)(next), step };
   for (const { topicId } of next.plan.grammar) delete draft.state.grammar.failures[topicId];
 }
 
@@ -40,7 +40,8 @@ function rebuildRoadmap(draft: LearnerDraft) {
     }
   }
   summary.milestones = [...passed, ...ahead];
-  activateNext(draft);
+  // Quizzes passed for the dropped plan stay fresh for the new one.
+  activateNext(draft, active?.plan.step);
 }
 
 export function skipPlacement({ state }: LearnerDraft) {

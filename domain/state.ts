@@ -23,7 +23,7 @@ export interface PlanTopic {
 }
 
 export interface Plan {
-  /** The learner's `step` when the plan was made. */
+  /** The learner's `step` when the plan, or the one that it replaced in a rebuild, was made. */
   step: number;
   parts: PlanPart[];
   vocab: PlanTopic[];
