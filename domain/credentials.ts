@@ -13,4 +13,4 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const tidyEmail = (typed: string) => typed.trim().toLowerCase();
 
 export const isEmail = (typed: string) =>
-  /^[^\s@]+@([^\s@.,]+\.)+[^\s@.,]{2,}$/.test(tidyEmail(typed));
+  /^[^\s@,]+@([^\s@.,]+\.)+[^\s@.,]{2,}$/.test(tidyEmail(typed));

@@ -5,7 +5,7 @@ import { mistakesToReview, tasksOfDay, wordsToReview } from './dailyTasks';
 import { todayOf, type Learner } from './learner';
 import type { Mistake } from './mistakes';
 import { planItems, type PlanItem } from './planProgress';
-import { activeMilestone } from './roadmap';
+import { activeMilestone, stageOf } from './roadmap';
 import type { Task } from './state';
 
 const CONTENT_KINDS = {
@@ -55,7 +55,7 @@ export const contentOfMistakes = (mistakes: Mistake[]) =>
 
 /** Today's tasks and reviews, and the rest of the active plan. */
 export function contentAhead(learner: Learner) {
-  if (!hasAccess(learner) || learner.state.summary.target === null) return [];
+  if (!hasAccess(learner) || stageOf(learner.state) !== 'study') return [];
   const plan = activeMilestone(learner.state)?.plan;
   return distinctRefs([
     ...contentOfTasks(tasksOfDay(learner, todayOf(learner)).tasks),

@@ -67,9 +67,12 @@ export function advanceSitting(
     }
     case 'turn':
       return { ...sitting, page: action.page };
-    case 'hear':
-      if (sitting.clips[action.groupId] === 'ended') return sitting;
-      return { ...sitting, clips: { ...sitting.clips, [action.groupId]: action.position } };
+    case 'hear': {
+      const { groupId, position } = action;
+      const reached = sitting.clips[groupId] ?? 0;
+      if (reached === 'ended' || (position !== 'ended' && position < reached)) return sitting;
+      return { ...sitting, clips: { ...sitting.clips, [groupId]: position } };
+    }
     case 'spend': {
       const later = { ...sitting, elapsedMs: sitting.elapsedMs + action.ms };
       return msLeftIn(paper, later) > 0 ? later : endSection(paper, later, now);

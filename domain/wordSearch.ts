@@ -27,8 +27,8 @@ export function wordFinder(entries: WordEntry[]) {
     const ranked = index.map(({ entry, headword, accented, vietnamese, english }) => ({
       entry,
       rank: [
-        headword === query,
         exact !== query && accented.includes(` ${exact}`),
+        headword === query,
         headword.startsWith(query),
         vietnamese.includes(` ${query}`),
         headword.includes(query) || vietnamese.includes(query),
