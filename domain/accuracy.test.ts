@@ -122,6 +122,13 @@ describe('parts ranked by room to gain', () => {
     expect(rank({ ...weakListening, 3: [60, 60] }).slice(0, 3)).not.toContain(3);
   });
 
+  it('pull a part toward its section as if by ten more answers', () => {
+    // Part 5 counts as (0 + 10 × 75%) / 20, which lies between 22 and 23 of 60.
+    const firstWith = (right) =>
+      rank({ 4: [right, 60], 5: [0, 10], 7: [30, 30] }).find((part) => part === 4 || part === 5);
+    expect([22, 23].map(firstWith)).toEqual([4, 5]);
+  });
+
   it('never move a part up for a wrong answer put right', () => {
     check(
       fc.property(anyTallies, fc.constantFrom(...PARTS), (tallies, part) => {

@@ -72,7 +72,7 @@ function groups(prefix: string, part: Part, count: number): QuestionGroup[] {
       part,
       audio: isHeard ? `${id}.mp3` : undefined,
       image: part === 1 ? `${id}.png` : undefined,
-      passages: [],
+      passages: part >= 6 ? [{ kind: 'memo', title: `Text of ${id}`, fields: [], blocks: [] }] : [],
       transcript: isHeard ? [{ speaker: 'woman', text: `Transcript of ${id}` }] : [],
       questions: chunk,
     };

@@ -2,9 +2,9 @@ import { newAttempt, openAttempt, type Attempt } from '../attempts';
 import { MINUTE } from '../calendar';
 import { findById } from '../catalog';
 import { sectionOf, type Part, type Section } from '../exam';
-import type { Answers, TestChoice } from '../paper';
+import { paperSections, type Answers, type Paper, type TestChoice } from '../paper';
 import { applyResult, assertSubmittable, markPaper, resultOf } from '../submission';
-import { apply, type TestLearner } from './learner';
+import { apply, onRoadmap, type TestLearner } from './learner';
 import { finishPlan } from './study';
 
 /** How many are right in a part or, failing that, in its section. Where neither is named, all are. */
@@ -77,4 +77,15 @@ export function workToCheckpoint(learner: TestLearner, showing?: Showing) {
 
 export function passMilestones(learner: TestLearner, count: number) {
   for (let passed = 0; passed < count; passed++) workToCheckpoint(learner);
+}
+
+/** The paper as it goes out to a device, beside the groups that the server keeps. */
+export function paperFor(test: TestChoice) {
+  const learner = onRoadmap(400, 600);
+  if (test.kind === 'checkpoint') finishPlan(learner);
+  const attempt = startTest(learner, test);
+  const keyedGroups = groupsOf(learner, attempt);
+  const sections = paperSections(test, keyedGroups);
+  const paper: Paper = { attemptId: attempt.id, test, startedAt: attempt.startedAt, sections };
+  return { paper, keyedGroups };
 }

@@ -30,6 +30,11 @@ interface Circumstances extends Partial<ServerConfig> {
 type Figures = Partial<Record<Part, [number, number]>>;
 
 export const VIETNAM = [{ from: 0, minutes: 420 }];
+export const NEW_YORK = [
+  { from: 0, minutes: -300 },
+  { from: Date.parse('2027-03-14T07:00Z'), minutes: -240 },
+  { from: Date.parse('2027-11-07T06:00Z'), minutes: -300 },
+];
 
 /** The instant when clocks in Vietnam show, say, `2027-01-04 20:00`. */
 export const inVietnam = (time: string) => Date.parse(`${time.replace(' ', 'T')}+07:00`);
