@@ -10,6 +10,7 @@ import { GENERAL_SKILLS, type Language, type Localized } from '@/domain/content'
 import type { Part } from '@/domain/exam';
 import { reasonOf } from '@/domain/failure';
 import type { Learner } from '@/domain/learner';
+import { i18n } from '.';
 
 export type Wording = ReturnType<typeof wordingIn>;
 
@@ -38,7 +39,7 @@ function wordingIn(language: Language, t: TFunction) {
 
 /** Every way in which the app words something, in the learner's language. */
 export function useText() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation(undefined, { i18n });
   const language = i18n.language as Language;
   return useMemo(() => wordingIn(language, t), [language, t]);
 }
