@@ -20,9 +20,9 @@ questions:
       - man: Who designed the poster for the dinosaur exhibit?
     speaker: woman2
     options:
-      - A local art student.
-      - Millions of years old.
       - At the post office on the corner.
+      - Millions of years old.
+      - A local art student.
     answer: C
     skill: direct-reply
     difficulty: easy

@@ -746,12 +746,12 @@ groups:
           vi: >-
             Đây là "first day" (ngày làm việc đầu tiên) của cô ấy ở bảo tàng. Giáo viên là nghề cũ, cô không dẫn lớp đến tham quan. Cô xuống phòng an ninh để được chụp ảnh, nên không phải bảo vệ hay thợ ảnh.
       - id: ft1-p3-38
-        prompt: What must the woman do before she guides groups alone?
+        prompt: According to the man, what are all guides required to do?
         options:
           - Pass a chemistry exam
           - Visit five local schools
           - Observe several tours
-          - Work at a desk for a year
+          - Memorize a tour script
         answer: C
         skill: detail
         difficulty: medium
@@ -759,9 +759,9 @@ groups:
           - follow an experienced colleague on five tours before they take one out alone
         explanation:
           en: >-
-            Guides must "follow an experienced colleague on five tours", that is, observe them. Five counts tours, not schools. Chemistry is what she taught, and no length of service at the desk is required.
+            Guides must "follow an experienced colleague on five tours", that is, observe them. Five counts tours, not schools. Chemistry is what she taught, and he says nothing about a script.
           vi: >-
-            Hướng dẫn viên phải "follow an experienced colleague on five tours", tức đi theo quan sát năm lượt. Số năm là số lượt tham quan, không phải số trường. Hóa học là môn cô từng dạy, và không có quy định phải trực quầy một năm.
+            Hướng dẫn viên phải "follow an experienced colleague on five tours", tức đi theo quan sát năm lượt. Số năm là số lượt tham quan, không phải số trường. Hóa học là môn cô từng dạy, và anh ấy không nói gì đến việc học thuộc lời thuyết minh.
       - id: ft1-p3-39
         prompt: What will the speakers most likely do next?
         options:

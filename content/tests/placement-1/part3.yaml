@@ -57,18 +57,18 @@ groups:
       - woman2: Good thinking. Ticket sales have been slow anyway. You talk to the designers, and I'll tell the hotel owner that she'll be in the July issue.
     questions:
       - id: pl1-p3-04
-        prompt: Where do the speakers most likely work?
-        options: [At a hotel, At a publishing company, At a restaurant, At a lighting manufacturer]
+        prompt: What problem are the speakers mainly discussing?
+        options: [A printer has broken down., Some space has not been filled., An article has not been edited., An interview has too many quotes.]
         answer: B
         skill: gist
         difficulty: medium
         evidence:
-          - the printer needs the June issue of the magazine by five
+          - the printer needs the June issue of the magazine by five, and page twelve is still empty
         explanation:
           en: >-
-            They are deciding what goes into "the June issue of the magazine", so they work for a publisher. The hotel belongs to someone they interviewed, and restaurants and lighting are only the subject of an article.
+            "Page twelve is still empty", and they are looking for something to put there. The printer is the firm waiting for the issue, not a broken machine. The article has "already been edited", and the quotes are awaiting approval; nobody says that there are too many.
           vi: >-
-            Hai người đang chọn nội dung cho "the June issue" (số tạp chí tháng Sáu), nên họ làm ở một công ty xuất bản. Khách sạn là của người được phỏng vấn, còn nhà hàng và đèn chiếu sáng chỉ là đề tài của một bài báo.
+            "Page twelve is still empty" (trang 12 vẫn trống), và hai người đang tìm nội dung để lấp vào. "The printer" là nhà in đang chờ số báo, không phải máy in bị hỏng. Bài viết đã biên tập xong ("already been edited"), còn các câu trích dẫn chỉ chưa được duyệt chứ không ai chê là quá nhiều.
       - id: pl1-p3-05
         prompt: Why does the woman say, "That article is four pages long"?
         options: [To praise a colleague's effort, To explain a delay in editing, To ask for help with a task, To turn down a suggestion]
