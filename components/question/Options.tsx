@@ -23,11 +23,12 @@ interface Props {
 export function Options({ label, options, chosen, answer, onChoose }: Props) {
   const { t } = useText();
   const closed = answer !== undefined;
+  const lettersOnly = options.every((text) => text === '');
   const stateOf = (option: number) =>
     option === answer ? 'right' : option !== chosen ? 'open' : closed ? 'wrong' : 'chosen';
 
   return (
-    <Column gap="sm" role="radiogroup" aria-label={label}>
+    <Column gap="sm" role="radiogroup" aria-label={label} style={lettersOnly && styles.inRow}>
       {options.map((text, option) => {
         const letter = 'ABCD'.charAt(option);
         const state = stateOf(option);
@@ -41,7 +42,11 @@ export function Options({ label, options, chosen, answer, onChoose }: Props) {
             aria-label={state === 'right' ? t('question.rightOption', { name }) : name}
             disabled={closed}
             onPress={() => onChoose?.(option)}
-            style={[styles.option, { borderColor: line, backgroundColor: fill }]}
+            style={[
+              styles.option,
+              lettersOnly && styles.letter,
+              { borderColor: line, backgroundColor: fill },
+            ]}
           >
             <View
               style={[
@@ -58,7 +63,7 @@ export function Options({ label, options, chosen, answer, onChoose }: Props) {
                 {letter}
               </Text>
             </View>
-            <Text fill>{text}</Text>
+            {!lettersOnly && <Text fill>{text}</Text>}
             {state === 'right' && <Icon name="checkmark-circle" color={line} />}
             {state === 'wrong' && <Icon name="close-circle" color={line} />}
           </Touchable>
@@ -79,6 +84,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.answer,
     borderWidth: 1.5,
   },
+  inRow: { flexDirection: 'row' },
+  letter: { flex: 1, minHeight: 64 },
   disc: {
     width: 28,
     height: 28,

@@ -37,6 +37,7 @@ export function QuestionPage(props: Props) {
       : revealed.flatMap(({ evidence }) => evidence);
   const isText = sectionOf(part) === 'reading' && passages.length > 0;
   const spoken = hasSpokenOptions(part);
+  const firstOpen = page.questions.findIndex(({ id }) => !(id in choices));
 
   const cards = page.questions.map(({ id, prompt, options }, index) => {
     const key = revealed.find((question) => question.id === id);
@@ -85,7 +86,12 @@ export function QuestionPage(props: Props) {
               <PassageView passage={passage} quotes={quotes} />
             </Card>
           ))}
-        {cards}
+        {cards.map((card, index) => (
+          // With no explanation to read, the next question moves up while the clip plays on.
+          <IntoView key={card.key} when={revealed.length === 0 && index > 0 && index === firstOpen}>
+            {card}
+          </IntoView>
+        ))}
         {transcript?.length && !spoken ? <Transcript lines={transcript} quotes={quotes} /> : null}
       </Scroll>
     </>
