@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { isCheckpointOpen } from './attempts';
 import { DAY } from './calendar';
@@ -127,6 +127,14 @@ describe("today's tasks", () => {
     expect(tasksFor(learner, 20).map(({ done }) => done)).not.toContain(true);
   });
 
+  it('begin with the section that is furthest behind', () => {
+    const learner = onRoadmap(400, 600);
+    finish(learner, 'set', 'p5-1');
+    finish(learner, 'mid', 'v1');
+    waitDays(learner, 1);
+    expect(namesFor(learner, 10)[0]).toBe('theory g1a');
+  });
+
   it.each([10, 20, 60])('lead to the checkpoint within a fortnight at %i minutes', (minutes) => {
     const learner = onRoadmap(400, 600);
     for (let day = 0; day < 14 && !isCheckpointOpen(learner); day++) doTheDay(learner, minutes);
@@ -164,6 +172,15 @@ describe('once the plan is done', () => {
       expect.arrayContaining(['set p3-1', 'set p4-1', 'mid v3', 'theory g4a']),
     );
     expect(tasks.filter(({ optional }) => !optional)).toEqual([]);
+  });
+
+  it('parts, words and grammar take turns to lead, so short days reach all three', () => {
+    const learner = withPlanDone(10);
+    const leaders = times(3, () => {
+      waitDays(learner, 1);
+      return todaysTasks(learner, 10).next.kind;
+    });
+    expect(leaders.sort()).toEqual(['mid', 'set', 'theory']);
   });
 
   it('each further day brings work that the learner has not done before', () => {

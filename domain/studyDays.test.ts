@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { DAY, HOUR, isoDateOf, MINUTE, SECOND } from './calendar';
 import { todayOf } from './learner';
@@ -95,14 +95,15 @@ describe('active time', () => {
   });
 
   it('from before a flight keeps its date, even when it syncs after landing', () => {
-    const learner = signUp();
+    const learner = signUp({ now: SIGN_UP - 90 * DAY });
     learner.now = inVietnam('2027-01-05 01:00');
     studyFor(learner, 10 * MINUTE);
     learner.now = Date.parse('2027-01-07T12:00Z');
     apply(learner, ({ state, now }) => state.summary.zone.offsets.push({ from: now, minutes: 0 }));
-    reportStudy(learner, inVietnam('2027-01-06 01:00'));
     learner.now = Date.parse('2027-01-07T22:00Z');
     studyFor(learner, 10 * MINUTE);
+    waitDays(learner, 1);
+    reportStudy(learner, inVietnam('2027-01-06 01:00'));
     expect(minutesByDate(learner)).toEqual({
       '2027-01-05': 10,
       '2027-01-06': 10,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { byPart } from '../exam';
 
 /** Checks a property on the same cases every time. */
