@@ -25,8 +25,15 @@ export const MAX_SCORE = 990;
 export const SCORE_STEP = 5;
 
 const Z_80 = 1.2816;
-/** A part's accuracy is pulled toward its section's as if by this many more answers. */
+/** For ranking, a part's accuracy is pulled toward its section's as if by this many answers. */
 const PRIOR_ANSWERS = 10;
+/**
+ * In the estimate, a part with this many answers keeps half its weight. Far fewer than for ranking:
+ * thin parts tend to be the strong ones, so pulling them toward the practised ones reads low.
+ */
+const HALF_TRUST_ANSWERS = 2;
+/** Parts differ by about 10 right in 100, so one tells of another only as this many answers do. */
+const STAND_IN_ANSWERS = 25;
 const ENOUGH_ANSWERS = { inAll: 50, perSection: 15 };
 
 interface Share {
@@ -94,23 +101,36 @@ function sampleShare(tally: Tally): Share {
 export const scoreTest = (tallies: Tallies, table: ConversionTable): Score =>
   toScore((section) => sampleShare(poolTallies(tallies, partsOf(section))), table);
 
-/** A section's share correct if its parts were mixed as in the exam. */
-function examWeightedShare(tallies: Tallies, section: Section): Share {
+/** A section's share correct with its parts mixed as in the exam, and its worth in answers. */
+function weighAsExam(tallies: Tallies, section: Section) {
   const parts = partsOf(section);
-  const weightOf = (part: Part) => EXAM_QUESTIONS[part] / 100;
-  const trustIn = (part: Part) => tallies[part].total / (tallies[part].total + PRIOR_ANSWERS);
+  const examWeight = (part: Part) => EXAM_QUESTIONS[part] / 100;
+  const trustIn = (part: Part) => tallies[part].total / (tallies[part].total + HALF_TRUST_ANSWERS);
   const trust = sumOf(parts, trustIn);
-  if (trust === 0) return { value: 0.5, low: 0, high: 1 };
+  if (trust === 0) return null;
 
-  // Trust levels off, so a much practised weak part does not speak for the unpractised ones.
-  const typical = sumOf(parts, (part) => trustIn(part) * accuracyOf(tallies[part])) / trust;
-  const value = sumOf(parts, (part) => weightOf(part) * smoothedAccuracy(tallies[part], typical));
+  // Trust levels off, so a much practised weak part does not take all that thin parts leave over.
+  const leftOver = sumOf(parts, (part) => examWeight(part) * (1 - trustIn(part)));
+  const weightOf = (part: Part) => trustIn(part) * (examWeight(part) + leftOver / trust);
 
-  // Doubt about each part, plus doubt about the typical accuracy that thin parts borrow.
-  const own = sumOf(parts, (part) => weightOf(part) ** 2 / (tallies[part].total + PRIOR_ANSWERS));
-  const borrowed = sumOf(parts, (part) => weightOf(part) * (1 - trustIn(part)));
-  const worth = 1 / (own + borrowed ** 2 / (PRIOR_ANSWERS * trust));
-  return sampleShare({ correct: value * worth, total: worth });
+  // Two doubts: luck in the answers, and the weight that one part carries for another.
+  const luck = sumOf(parts, (part) => weightOf(part) ** 2 / (tallies[part].total || 1));
+  const wrongMix = sumOf(parts, (part) => (weightOf(part) - examWeight(part)) ** 2);
+  return {
+    share: sumOf(parts, (part) => weightOf(part) * accuracyOf(tallies[part])),
+    worth: 1 / (luck + wrongMix / STAND_IN_ANSWERS),
+  };
+}
+
+function estimatedShare(tallies: Tallies, section: Section): Share {
+  const own = weighAsExam(tallies, section);
+  if (own) return sampleShare({ correct: own.share * own.worth, total: own.worth });
+
+  const other = weighAsExam(tallies, section === 'listening' ? 'reading' : 'listening');
+  if (!other) return { value: 0.5, low: 0, high: 1 };
+  // Counted twice, the other section's error has four times its variance; three belong here.
+  const worth = 1 / (3 / other.worth + 1 / STAND_IN_ANSWERS);
+  return sampleShare({ correct: other.share * worth, total: worth });
 }
 
 /** The learner's level, from recent first answers that are spread unevenly over the parts. */
@@ -119,7 +139,7 @@ export function estimateLevel(tallies: Tallies, table: ConversionTable): Estimat
     Math.max(0, ENOUGH_ANSWERS.perSection - poolTallies(tallies, partsOf(section)).total),
   );
   return {
-    ...toScore((section) => examWeightedShare(tallies, section), table),
+    ...toScore((section) => estimatedShare(tallies, section), table),
     answersMissing: Math.max(missingInSections, ENOUGH_ANSWERS.inAll - poolTallies(tallies).total),
   };
 }
