@@ -3,8 +3,11 @@ import type { Learner } from './learner';
 import { activeMilestone, levelOf } from './roadmap';
 import type { Score } from './scoring';
 
-/** "Ready" needs the estimate's low end within this of the goal, so thin evidence never says it. */
-const READY_MARGIN = 30;
+/**
+ * "Ready" needs the estimate's low end within this of the goal. Early estimates read a little high,
+ * since the first plan retests the parts that went badly in the placement and not the lucky ones.
+ */
+const READY_MARGIN = 20;
 
 export type Readiness = ReturnType<typeof readinessFor>;
 

@@ -40,6 +40,9 @@ const percent = figureIn('%');
 function scoreFigures(journeys: Journey[]): FigureGroup[] {
   const placements = journeys.map(({ placement }) => placement);
   const estimates = journeys.map(({ finalEstimate }) => finalEstimate);
+  const earlyEstimates = journeys.flatMap(
+    ({ checkpoints }) => checkpoints[0]?.estimateBefore ?? [],
+  );
   const accuracyOf = (scores: Measurement[]) => [
     points('Mean error', meanError(scores)),
     points('Bias', bias(scores)),
@@ -48,6 +51,7 @@ function scoreFigures(journeys: Journey[]): FigureGroup[] {
   const errorShare = (100 * meanError(estimates)) / meanError(placements);
   return [
     { title: 'Placement', figures: accuracyOf(placements) },
+    { title: 'Live estimate before the first checkpoint', figures: accuracyOf(earlyEstimates) },
     {
       title: `Live estimate after ${MILESTONES} milestones`,
       figures: [
@@ -78,7 +82,7 @@ function checkpointFigures(journeys: Journey[]): FigureGroup[] {
     journeys.flatMap(({ checkpoints }) => checkpoints[index]?.whenShort ?? []);
   const short = all.map(({ whenShort }) => whenShort);
   const ahead = all.map(({ whenAhead }) => whenAhead);
-  // A lucky placement raises both the roadmap's goal and the estimate, which a set goal hides.
+  // The roadmap's goal and the estimate share the placement's luck, which a set goal would hide.
   const shortOnRoadmap = all
     .map(({ onRoadmap }) => onRoadmap)
     .filter(({ pointsShort }) => Math.abs(pointsShort - GOAL_GAP) <= GAP_TOLERANCE);

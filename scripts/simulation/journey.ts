@@ -26,7 +26,12 @@ export interface GoalOutcome {
 }
 
 /** One sitting, judged against the roadmap's goal and against goals set around the true score. */
-export type Checkpoint = Record<'onRoadmap' | 'whenShort' | 'whenAhead', GoalOutcome>;
+interface Checkpoint {
+  estimateBefore: Measurement;
+  onRoadmap: GoalOutcome;
+  whenShort: GoalOutcome;
+  whenAhead: GoalOutcome;
+}
 
 export interface Journey {
   startingAbility: Ability;
@@ -74,6 +79,7 @@ function sitCheckpoint(
     goal,
     toldReady: readinessFor(account.learner, goal).verdict === 'ready',
   });
+  const estimateBefore = { shown: liveEstimate(account.learner), truth };
   const onRoadmap = adviceFor(toScore);
   const whenShort = adviceFor(nearestScore + GOAL_GAP);
   const whenAhead = adviceFor(nearestScore - GOAL_GAP);
@@ -85,6 +91,7 @@ function sitCheckpoint(
     passed: score.total >= goal,
   });
   return {
+    estimateBefore,
     onRoadmap: outcomeOf(onRoadmap),
     whenShort: outcomeOf(whenShort),
     whenAhead: outcomeOf(whenAhead),
