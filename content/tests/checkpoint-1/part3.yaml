@@ -7,19 +7,18 @@ groups:
       - woman: That would be great. Thanks.
     questions:
       - id: cp1-p3-01
-        prompt: Who most likely is the man?
-        options: [A nurse, A salesperson, A delivery driver, A fashion designer]
+        prompt: In what field will the woman be working?
+        options: [Retail sales, Health care, Shipping, Fashion design]
         answer: B
-        skill: gist
+        skill: detail
         difficulty: easy
         evidence:
-          - do you have these black shoes in a size seven?
-          - in that size we only have white
+          - I'm starting work as a nurse next week
         explanation:
           en: >-
-            He checks sizes for a customer and says "we only have white", so he sells shoes. The nurse is the woman. He arranges a delivery but does not drive it, and nothing suggests that he designs anything.
+            She is "starting work as a nurse", a job in health care. It is the man who works in retail sales. Shipping is only how the shoes will reach her, and the "dress code" is a hospital rule, not a sign of work in fashion design.
           vi: >-
-            Anh ấy tìm cỡ giày cho khách và nói "we only have white" (cửa hàng chỉ còn màu trắng), nên là nhân viên bán hàng. Y tá là người phụ nữ. Anh ấy đặt giao hàng chứ không phải tài xế, và không có chi tiết nào về thiết kế thời trang.
+            Cô ấy nói "starting work as a nurse" (sắp đi làm y tá), tức là làm trong ngành y tế. Người làm nghề bán lẻ là anh nhân viên cửa hàng. "Shipping" chỉ là việc gửi giày đến nhà cô, còn "dress code" là quy định trang phục của bệnh viện, không liên quan đến thiết kế thời trang.
       - id: cp1-p3-02
         prompt: Why does the woman not want to buy the white shoes?
         options: [They are the wrong size., They are hard to keep clean., They cost more than the others., They are not allowed at her job.]

@@ -27,7 +27,7 @@ groups:
           en: >-
             "Too blurry to recognize" means that the image is unclear. It is the picture, not the cake, that is small. The bakery is "all set" to make the lemon flavor, and nothing is wrong with its printer.
           vi: >-
-            "Too blurry to recognize" nghĩa là ảnh mờ đến mức không nhận ra mặt. Thứ bị nhỏ là bức ảnh chứ không phải chiếc bánh. Tiệm đã sẵn sàng làm vị chanh, và máy in không hỏng.
+            "Too blurry to recognize" nghĩa là ảnh mờ đến mức không nhận ra mặt. "Very small" là nói về bức ảnh chứ không phải chiếc bánh. Tiệm đã sẵn sàng làm vị chanh, và máy in không hỏng.
       - id: cp1-p4-03
         prompt: What will happen if the listener does not reply by Wednesday?
         options: [Her order will be canceled., She will be charged less., Her pickup time will change., She will be sent a bouquet.]
@@ -124,8 +124,8 @@ groups:
           vi: >-
             Buổi về cây ăn quả sẽ "trade places" (đổi chỗ) với buổi về cây trong nhà, vốn in lúc 2:00 chiều. 10:00 sáng là giờ cũ. Hai buổi 11:00 và 1:00 vẫn giữ nguyên như chương trình.
       - id: cp1-p4-09
-        prompt: Why should listeners put their receipts in a box?
-        options: [To reserve a seat, To request delivery, To enter a prize drawing, To rent some tools]
+        prompt: What are the listeners invited to do?
+        options: [Reserve a seat for a talk, Pick up a revised program, Enter a prize drawing, Try out some garden tools]
         answer: C
         skill: detail
         difficulty: medium
@@ -133,6 +133,6 @@ groups:
           - One lucky customer will win a set of garden tools.
         explanation:
           en: >-
-            "One lucky customer will win" shows that the box is for a prize drawing. The tools are the prize, not for rent. Nothing is said about reserving seats or about delivery.
+            Listeners drop their receipts in a box, and "one lucky customer will win", so it is a prize drawing. The tools are the prize, not something to try out. The program has one change, but no new copy is offered, and nothing is said about reserving seats.
           vi: >-
-            "One lucky customer will win" cho thấy bỏ hóa đơn vào thùng là để tham gia bốc thăm trúng thưởng ("prize drawing"). Bộ dụng cụ là phần thưởng, không phải đồ cho thuê. Bài không nói đến giữ chỗ hay giao hàng.
+            "One lucky customer will win" cho thấy bỏ hóa đơn vào thùng là để tham gia bốc thăm trúng thưởng ("prize drawing"). Bộ dụng cụ là phần thưởng, không phải đồ để dùng thử. Chương trình có một thay đổi nhưng cửa hàng không phát bản mới, và bài không nói đến việc giữ chỗ.

@@ -95,7 +95,7 @@ questions:
       en: >-
         "Not at all" agrees to a "Would you mind" request. "It overlooks the park" confuses "look over" (check) with having a view. "An expensive hotel room" echoes "expense" but ignores the request.
       vi: >-
-        Với lời nhờ "Would you mind", đáp "Not at all" (không phiền gì cả) là đồng ý. "It overlooks the park" nhầm "look over" (xem lại) với "overlook" (nhìn ra). "An expensive hotel room" nhại âm "expense" mà không đáp lại lời nhờ.
+        Với lời nhờ "Would you mind", đáp "Not at all" (không phiền gì cả) là đồng ý. "It overlooks the park" nhầm "look over" (xem lại) với "overlook" (nhìn ra). "An expensive hotel room" chỉ có âm giống "expense" chứ không đáp lại lời nhờ.
   - id: cp2-p2-07
     script:
       - woman: We really ought to hire another baker for the weekends.

@@ -3,18 +3,19 @@ groups:
       - woman2: Welcome to the Barlow Furniture workshop, everyone. I'm Grace, and I'll be showing you around today. You'll see how our tables and chairs are made, from the first cut to the final coat of oil. What sets us apart is that we never buy newly cut wood. Every board here was once part of a barn, a bridge, or a factory floor. We usually begin in the cutting room, but a truck is being unloaded there right now, so we'll save that for last and start where the pieces are polished. It gets loud inside, so please take a pair of earplugs from this basket.
     questions:
       - id: cp2-p4-01
-        prompt: What is the speaker doing?
-        options: [Accepting an award, Ordering supplies, Leading a tour, Repairing a table]
+        prompt: Where is the tour taking place?
+        options: [At a flooring showroom, At a lumber mill, At a furniture factory, At a construction site]
         answer: C
         skill: gist
         difficulty: easy
         evidence:
-          - I'll be showing you around today
+          - Welcome to the Barlow Furniture workshop
+          - You'll see how our tables and chairs are made
         explanation:
           en: >-
-            "I'll be showing you around" means that she is leading a tour. She describes the wood and the tables but is not ordering or repairing anything, and no award is mentioned.
+            Visitors will see "how our tables and chairs are made", so they are where furniture is produced. A lumber mill saws new wood, which this company never uses. Floors, barns and bridges are only where its boards come from, so this is not a flooring showroom or a construction site.
           vi: >-
-            "I'll be showing you around" nghĩa là cô ấy dẫn mọi người đi tham quan. Cô có nói về gỗ và bàn ghế nhưng không đặt hàng hay sửa chữa gì, và bài không nhắc giải thưởng nào.
+            Khách sẽ được xem "how our tables and chairs are made" (cách làm ra bàn ghế), nên đây là xưởng sản xuất đồ nội thất. Xưởng cưa ("lumber mill") xẻ gỗ mới, còn công ty này chỉ dùng gỗ cũ. Sàn nhà, nhà kho và cầu chỉ là nguồn gỗ, nên đây không phải nơi trưng bày ván sàn hay công trường.
       - id: cp2-p4-02
         prompt: According to the speaker, what is special about the company?
         options: [All of its wood has been used before., It is located in a former barn., It grows its own trees., It makes its own finishing oil.]
@@ -111,7 +112,7 @@ groups:
           vi: >-
             Cửa hàng "sold more shoes than any other branch" (bán nhiều nhất vùng), tức doanh số rất tốt. Các chi nhánh khác chỉ được nêu để so sánh. Bà ấy không nhắc chuyện đi làm sớm, và thứ được treo lên là tấm biển in sai chứ không phải đồ trang trí.
       - id: cp2-p4-08
-        prompt: Look at the graphic. Which items will have their discount reduced?
+        prompt: Look at the graphic. Which items should be 15 percent off?
         options: [Boots, Slippers, Sneakers, Dress shoes]
         answer: C
         skill: graphic

@@ -218,9 +218,9 @@ groups:
       - woman2: Before you load your vans, drivers, let's look at last month's late deliveries. You won't be surprised by our worst area, since the bridge there was shut for repairs. It's open again, so that should take care of itself. What worries me is the area with the second-highest number. It's full of new apartment towers, and you're losing time waiting for someone to let you in. So next week, we're installing parcel lockers outside those buildings. You'll open them with your phones, but that only works with the latest version of our app. Please download it before you go home tonight.
     graphic:
       kind: list
-      title: Late Deliveries Last Month
+      title: Delays Last Month
       text: |
-        | Area | Late deliveries |
+        | Area | Number of delays |
         | Westgate | 18 |
         | Woodside | 47 |
         | Yew Park | 72 |
@@ -410,12 +410,12 @@ groups:
           vi: >-
             Anh ấy đã giữ hai hàng ghế ở "the mezzanine" (tầng lửng), giá $45. Khu $70 là nơi cô ấy muốn, nhưng ghế trống nằm rải rác. Hai khu $55 và $30 cũng không xếp được cả đoàn ngồi cạnh nhau.
       - id: ft2-p4-23
-        prompt: What must the listener do by Friday to keep the seats?
+        prompt: What should the listener do by Friday?
         options:
           - Make a partial payment
-          - Provide a guest list
+          - Confirm the size of her group
           - Book a bus
-          - Return some unused tickets
+          - Send in questions for a director
         answer: A
         skill: detail
         difficulty: medium
@@ -423,9 +423,9 @@ groups:
           - I can hold them until Friday, but after that they'll go back on sale unless we've received a deposit.
         explanation:
           en: >-
-            The seats are released "unless we've received a deposit", which is a partial payment. The bus has no deadline. He asks for no names, and he is returning her call, not asking for tickets back.
+            The seats are released "unless we've received a deposit", which is a partial payment. The bus has no deadline. He already knows that she needs forty seats, and the director will take questions after the show, not in advance.
           vi: >-
-            Ghế sẽ được mở bán lại "unless we've received a deposit", nên cô ấy phải đặt cọc, tức trả trước một phần. Việc đặt xe không có hạn chót. Anh không xin danh sách khách, còn "returning" là gọi lại chứ không phải trả vé.
+            Ghế sẽ được mở bán lại "unless we've received a deposit", nên cô ấy phải đặt cọc, tức trả trước một phần. Việc đặt xe không có hạn chót. Anh ấy đã biết đoàn cần 40 ghế, còn đạo diễn trả lời khán giả sau buổi diễn chứ không nhận câu hỏi gửi trước.
       - id: ft2-p4-24
         prompt: What is suggested about the performance on June 6?
         options:

@@ -66,16 +66,16 @@ questions:
       vi: >-
         Tiền phải nộp vì trả sách trễ là "fine" (tiền phạt). "Fare" là tiền vé tàu xe, còn "wage" và "salary" là tiền công, tiền lương trả cho người lao động.
   - id: ft2-p5-07
-    prompt: Mr. Wojcik ____ his first shoe repair shop eleven years ago with a loan from his uncle.
-    options: [opened, opens, has opened, will open]
+    prompt: The packing machine ____ down twice last week, so several wholesale orders went out late.
+    options: [broke, breaks, has broken, will break]
     answer: A
     skill: past-tenses
     difficulty: easy
     explanation:
       en: >-
-        "Eleven years ago" names a finished time, so the verb is the simple past "opened". "Has opened" cannot go with "ago", "opens" is present, and "will open" is future.
+        "Last week" names a finished time, so the verb is the simple past "broke". "Has broken" cannot go with "last week", "breaks" is present, and "will break" is future.
       vi: >-
-        "Eleven years ago" là mốc đã qua, nên dùng quá khứ đơn "opened". Hiện tại hoàn thành "has opened" không đi với "ago", "opens" là hiện tại, còn "will open" là tương lai.
+        "Last week" là mốc đã qua, nên dùng quá khứ đơn "broke" ("break down" là bị hỏng). Hiện tại hoàn thành "has broken" không đi với "last week", "breaks" là hiện tại, còn "will break" là tương lai.
   - id: ft2-p5-08
     prompt: Members of Wingate Fitness are ____ to one free session with a personal trainer every year.
     options: [allowed, deserved, entitled, granted]
@@ -99,16 +99,16 @@ questions:
       vi: >-
         Sau chỗ trống là một mệnh đề nêu trường hợp ngoại lệ, nên cần liên từ "unless" (trừ khi). "Without" và "despite" là giới từ, chỉ đi với danh từ, còn "otherwise" là trạng từ, không nối được hai mệnh đề.
   - id: ft2-p5-10
-    prompt: Yorkton Credit Union will ____ its monthly service fee for any member who is a full-time student.
-    options: [exempt, refrain, relieve, waive]
+    prompt: As a penalty, Yorkton Credit Union members who withdraw their savings early will ____ three months of interest.
+    options: [deprive, confiscate, expire, forfeit]
     answer: D
     skill: vocabulary
     difficulty: hard
     explanation:
       en: >-
-        To "waive" a fee is to choose not to charge it. "Exempt" and "relieve" would take the person as object ("exempt students from the fee", "relieve them of it"), and "refrain" takes "from", not an object.
+        To "forfeit" something is to lose it "as a penalty". "Confiscate" is what the side that imposes a penalty does, not the members. "Deprive" needs the pattern "deprive someone of something", and "expire" (come to an end) takes no object.
       vi: >-
-        "Waive a fee" là miễn một khoản phí. "Exempt" và "relieve" phải lấy người được miễn làm tân ngữ ("exempt students from the fee", "relieve them of it"), còn "refrain" (kiềm chế) đi với "from", không có tân ngữ trực tiếp.
+        "Forfeit" là mất một quyền lợi vì bị phạt: rút tiền trước hạn thì mất ba tháng lãi. "Confiscate" (tịch thu) là việc của bên phạt, không phải của người gửi tiền. "Deprive" (tước đi) cần cấu trúc "deprive someone of something", còn "expire" (hết hạn) không có tân ngữ.
   - id: ft2-p5-11
     prompt: The new tracking system enables customers ____ the progress of their parcels minute by minute.
     options: [to follow, following, follow, followed]
@@ -235,16 +235,16 @@ questions:
       vi: >-
         "If ... had covered" là điều kiện trái với quá khứ, kết quả cũng ở quá khứ ("last Tuesday's"), nên dùng "would have survived". "Will survive" nói về tương lai, "had survived" thiếu "would", còn dạng bị động "would be survived" không thể có tân ngữ "frost".
   - id: ft2-p5-22
-    prompt: Contact lens wearers should ____ an optician immediately if their eyes become red or painful.
-    options: [advise, inquire, discuss, consult]
+    prompt: Contact lens wearers should ____ an eye doctor immediately if their eyes become red or painful.
+    options: [confer, inquire, discuss, consult]
     answer: D
     skill: vocabulary
     difficulty: medium
     explanation:
       en: >-
-        To "consult" a professional is to ask for an opinion. To "advise" is to give one, which reverses the roles. "Inquire" takes no person as its direct object, and we "discuss" a problem with someone.
+        To "consult" a professional is to ask for an opinion. "Confer" needs "with" before the person. "Inquire" takes no person as its direct object, and we "discuss" a problem with someone.
       vi: >-
-        "Consult" + người có chuyên môn nghĩa là hỏi ý kiến họ. "Advise" là đưa lời khuyên, tức bị ngược vai. "Inquire" không lấy người làm tân ngữ trực tiếp, còn "discuss" đi với vấn đề được bàn ("discuss a problem with someone").
+        "Consult" + người có chuyên môn nghĩa là hỏi ý kiến họ. "Confer" (bàn bạc) phải có "with" trước từ chỉ người. "Inquire" không lấy người làm tân ngữ trực tiếp, còn "discuss" đi với vấn đề được bàn ("discuss a problem with someone").
   - id: ft2-p5-23
     prompt: ____ who wish to renew their parking permits should speak to Mr. Xiong at the front desk.
     options: [Those, Anyone, Whoever, Them]

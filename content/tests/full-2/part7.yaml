@@ -357,7 +357,7 @@ groups:
           en: >-
             The Tuesday stock team will "start and finish an hour earlier", so the shift moves but is no longer. The carts will be left unused, not replaced, and Wickham is only an example of success.
           vi: >-
-            Nhóm xếp hàng ngày thứ Ba sẽ "start and finish an hour earlier", tức ca làm được đẩy sớm lên chứ không dài thêm. Xe đẩy chỉ tạm ngừng dùng, không được thay mới, còn chi nhánh Wickham chỉ là ví dụ thành công.
+            Nhóm xếp hàng lên kệ vào thứ Ba sẽ "start and finish an hour earlier", tức ca làm được đẩy sớm lên chứ không dài thêm. Xe đẩy chỉ tạm ngừng dùng, không được thay mới, còn chi nhánh Wickham chỉ là ví dụ thành công.
       - id: ft2-p7-17
         prompt: In which of the positions marked [1], [2], [3], and [4] does the following sentence best belong? "If you need to call a supervisor for any other reason, send a text message instead."
         options: ['[1]', '[2]', '[3]', '[4]']
@@ -383,22 +383,22 @@ groups:
           - { from: Zara Whitcomb, time: 3:11 P.M., text: 'OK. Once I hear from you, I''ll give the waiting list a day to buy before the tickets go online.' }
     questions:
       - id: ft2-p7-18
-        prompt: Why does Ms. Whitcomb want to add a performance?
+        prompt: What are the writers mainly discussing?
         options:
-          - An earlier show was canceled.
-          - The cast has asked for more work.
-          - A train schedule has changed.
-          - Demand for tickets is high.
+          - Rescheduling a canceled show
+          - Moving a play to a larger theater
+          - Building new scenery for a tour
+          - Offering an extra performance
         answer: D
         skill: gist
         difficulty: easy
         evidence:
-          - have now sold out, and the box office has 180 names on the waiting list
+          - Could we add a show on Sunday the 19th?
         explanation:
           en: >-
-            Every show has "sold out", and 180 people are waiting. No show was canceled. The cast is available but did not ask for the show, and the train only limits its timing.
+            Ms. Whitcomb asks, "Could we add a show", and the rest of the chat works out how. The six shows are sold out, and none was canceled. Nobody proposes a larger theater, and the scenery is to be taken down, not built.
           vi: >-
-            Các suất đều đã "sold out" và còn 180 người đang chờ vé. Không suất nào bị hủy. Diễn viên rảnh nhưng không phải người đề nghị, còn chuyến tàu chỉ ảnh hưởng đến việc chọn giờ diễn.
+            Cô Whitcomb hỏi "Could we add a show" (có thể diễn thêm một suất không), rồi cả nhóm bàn cách thu xếp. Sáu suất đều hết vé chứ không suất nào bị hủy. Không ai đề nghị chuyển sang nhà hát lớn hơn, còn cảnh trí thì sắp được tháo dỡ chứ không dựng mới.
       - id: ft2-p7-19
         prompt: At 3:08 P.M., what does Mr. Ybarra most likely mean when he writes, "I can live with that"?
         options:
@@ -433,7 +433,7 @@ groups:
           en: >-
             The agreement "covers only six performances", so a seventh needs the playwright's consent. The agent is hers, not a travel or casting agent. The cast is free that afternoon, and the Zanesford opening is not affected.
           vi: >-
-            Hợp đồng "covers only six performances", nên muốn diễn suất thứ bảy phải được tác giả đồng ý. "Agent" là người đại diện của tác giả, không phải đại lý vé hay người tuyển diễn viên. Chiều hôm đó diễn viên vẫn rảnh, và lịch ở Zanesford không bị ảnh hưởng.
+            Hợp đồng "covers only six performances", nên muốn diễn thêm một suất thì phải được tác giả đồng ý. "Agent" là người đại diện của tác giả, không phải đại lý vé hay người tuyển diễn viên. Chiều hôm đó diễn viên vẫn rảnh, và lịch ở Zanesford không bị ảnh hưởng.
       - id: ft2-p7-21
         prompt: What is suggested about the people on the waiting list?
         options:
