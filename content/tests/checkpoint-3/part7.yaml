@@ -58,7 +58,7 @@ groups:
             Bản hợp đồng thuê không có trong cặp hồ sơ ("isn't in my folder") vì cô ấy bỏ quên ở máy photocopy. Hợp đồng đã được ký rồi. Người sẽ đi taxi là anh Pak, và không có gì cho thấy cô đến nhầm tòa.
       - id: cp3-p7-04
         prompt: At 8:44 A.M., what does Ms. Osei most likely mean when she writes, "The judge asked to see the original"?
-        options: [A hearing has already begun., A lease has been rewritten., An electronic copy will not be enough., Mr. Pak should contact the judge directly.]
+        options: [She has already handed over a document., She needs an earlier version of a lease., She cannot accept Mr. Pak's offer., She expects a hearing to be postponed.]
         answer: C
         skill: implied-meaning
         difficulty: medium
@@ -67,9 +67,9 @@ groups:
           - Then I'll get a taxi.
         explanation:
           en: >-
-            She is turning down his offer to "scan it and e-mail it", so he decides to bring the paper. "Original" contrasts with a copy, not with a rewritten lease. The hearing starts at 9:30, and he is to meet her, not the judge.
+            He offers to "scan it and e-mail it", but a copy will not do, so he decides to bring the paper. "Original" contrasts with a scan, not with a later version. The lease is still at the office, so she has not handed it over, and the hearing is still set for 9:30.
           vi: >-
-            Cô ấy đang từ chối đề nghị "scan it and e-mail it" vì bản điện tử không dùng được, nên anh Pak mang bản giấy đến. "Original" là bản gốc, đối lập với bản sao, không có chuyện viết lại hợp đồng. Đến 9:30 phiên tòa mới bắt đầu, và anh ấy sẽ gặp cô chứ không liên hệ thẩm phán.
+            Anh Pak đề nghị "scan it and e-mail it", nhưng thẩm phán cần bản gốc nên cô ấy ngầm từ chối, và anh quyết định mang bản giấy đến. "Original" ở đây đối lập với bản scan, không phải là phiên bản cũ của hợp đồng. Hợp đồng còn ở văn phòng nên cô chưa thể nộp, và phiên tòa vẫn bắt đầu lúc 9:30 chứ không hoãn.
   - passages:
       - kind: invoice
         title: Parallax Translation Services

@@ -33,7 +33,7 @@ groups:
         difficulty: hard
         explanation:
           en: >-
-            "For them" must refer to people who need a photograph "at midnight": the night staff. Visitors are people too, but they get no staff badges and would have left by then. The sentences on the five-minute process and the old doors name nobody for the room to open for.
+            "For them" must refer to people who need a photograph "at midnight": the night staff. Visitors are people too, but they get no staff badges and would have left by then. The sentences on the five-minute process and the old doors name nobody that "them" could refer to.
           vi: >-
             "For them" ở câu sau phải chỉ những người cần chụp ảnh lúc nửa đêm, tức "night staff" (nhân viên ca đêm). Khách thăm cũng là người, nhưng họ không làm thẻ và giờ đó đã ra về. Câu về thủ tục năm phút và câu về cửa cũ không nhắc đến ai để "them" thay thế.
       - id: cp4-p6-03

@@ -211,7 +211,7 @@ groups:
           | Studio | 1.8 kg | Wall outlet only | $390 |
           | Summit | 4.5 kg | Battery (4 hours) | $620 |
 
-          Every projector comes with a remote control and a two-year warranty. Order online and collect your purchase from one of our stores, and we will add a padded carrying case at no charge. Delivery to your home or office is also available for $12.
+          Every projector comes with a tabletop tripod and a two-year warranty. Order online and collect your purchase from one of our stores, and we will add a padded carrying case at no charge. Delivery to your home or office is also available for $12.
       - kind: email
         fields:
           From: Rosalind Quigley
@@ -237,17 +237,17 @@ groups:
     questions:
       - id: cp5-p7-12
         prompt: According to the advertisement, what is included with all of the projectors?
-        options: [A spare battery, A remote control, A folding screen, Delivery to an office]
+        options: [A battery, A small stand, A remote control, Delivery to an office]
         answer: B
         skill: detail
         difficulty: easy
         evidence:
-          - Every projector comes with a remote control
+          - Every projector comes with a tabletop tripod
         explanation:
           en: >-
-            "Every projector comes with a remote control." Delivery costs $12 extra, and the advertisement offers neither a spare battery nor a screen.
+            Every projector comes with "a tabletop tripod", which is a small stand. The Studio runs only from a wall outlet, so not all have a battery. Delivery costs $12 extra, and no remote control is mentioned.
           vi: >-
-            Quảng cáo ghi máy nào cũng kèm "a remote control" (điều khiển từ xa). Giao hàng phải trả thêm $12, còn pin dự phòng và màn chiếu không được nhắc đến.
+            Quảng cáo ghi máy nào cũng kèm "a tabletop tripod" (chân máy để bàn), tức một giá đỡ nhỏ ("stand"). Mẫu Studio chỉ cắm điện nên không phải máy nào cũng có pin. Giao hàng phải trả thêm $12, còn điều khiển từ xa không được nhắc đến.
       - id: cp5-p7-13
         prompt: What type of business does Ms. Quigley most likely work for?
         options: [A railway company, A photography studio, A community center, A travel agency]

@@ -113,7 +113,7 @@ groups:
 
           Submit your application at least one month before you travel, together with a note of support from your supervisor. Decisions normally take one week. If you have received a grant from us before, allow three weeks, as your request must also go to the dean.
 
-          Grants may be put toward fares, lodging, and registration fees, but not meals. Please hand in your receipts within ten days of your return. Application forms are available in Room 114 of Quadra Hall, which is open on weekdays from 9:00 A.M. to 4:00 P.M.
+          Grants may be put toward fares, lodging, and meals, but not the fee to sign up for the conference. Please hand in your receipts within ten days of your return. Application forms are available in Room 114 of Quadra Hall, which is open on weekdays from 9:00 A.M. to 4:00 P.M.
       - kind: form
         title: Travel Grant Application
         fields:
@@ -129,17 +129,17 @@ groups:
     questions:
       - id: cp6-p7-07
         prompt: According to the notice, what can a grant NOT be used for?
-        options: [Train tickets, Food, Hotel rooms, Conference registration]
+        options: [Train tickets, Registration, Hotel rooms, Food]
         answer: B
         skill: detail
         difficulty: easy
         evidence:
-          - Grants may be put toward fares, lodging, and registration fees, but not meals.
+          - Grants may be put toward fares, lodging, and meals, but not the fee to sign up for the conference.
         explanation:
           en: >-
-            The notice says "but not meals", so food is excluded. Train tickets are "fares", hotel rooms are "lodging", and registration fees are also allowed.
+            The notice excludes "the fee to sign up for the conference", which is registration. Train tickets are "fares", hotel rooms are "lodging", and food is "meals", all of which are allowed.
           vi: >-
-            Thông báo ghi "but not meals", tức không chi cho ăn uống. Vé tàu thuộc "fares", phòng khách sạn thuộc "lodging", và phí đăng ký hội nghị cũng được chấp nhận.
+            Khoản tài trợ không được dùng cho "the fee to sign up for the conference", tức phí đăng ký ("registration"). Vé tàu ("fares"), phòng khách sạn ("lodging") và tiền ăn ("meals") đều được chấp nhận.
       - id: cp6-p7-08
         prompt: What must be included with an application?
         options: [A supervisor's recommendation, Receipts for travel expenses, A copy of the conference program, A letter from the dean]

@@ -116,7 +116,7 @@ groups:
             Thỏa thuận ("deal") chỉ cho dùng bài hát "inside the game itself" (ngay trong game), tức phạm vi quá hẹp. "Advertising isn't covered" nghĩa là hợp đồng không bao gồm quảng cáo, không phải hết ngân sách. Bài hát đã có sẵn, và không ai nói game bị lỗi.
       - id: cp7-p3-08
         prompt: What does the woman imply when she says, "He took two months to answer my last message"?
-        options: [She may have used the wrong address., A request would not be granted in time., She expects an apology from a manager., A project began later than she had planned.]
+        options: [A composer should not be hired again., A suggestion is not practical., A client has lost interest in a project., It is too soon to send a reminder.]
         answer: B
         skill: implied-meaning
         difficulty: medium
@@ -124,9 +124,9 @@ groups:
           - Can't we just ask their manager to add that? I want the trailer out before the game fair next week.
         explanation:
           en: >-
-            The man needs permission before "next week", and she warns that the manager is far too slow for that. He did answer, so the address was right. She asks for no apology and says nothing about when the project began.
+            The man suggests asking the band's manager but needs permission before "next week", and she warns that the manager is far too slow for that. "He" is that manager, not the composer or a client. Her last message has been answered and no new one sent, so there is nothing to remind him of.
           vi: >-
-            Anh ấy cần được cho phép trước hội chợ "next week", nên cô nhắc chuyện người quản lý hai tháng mới hồi âm để nói rằng xin cũng không kịp. Ông ta có trả lời, tức địa chỉ không sai. Cô không đòi xin lỗi và không nói dự án khởi động muộn.
+            Anh ấy gợi ý xin phép người quản lý ban nhạc nhưng lại cần xong trước hội chợ "next week", nên cô nhắc chuyện hai tháng mới được hồi âm để nói rằng cách đó không khả thi. "He" là người quản lý ấy, không phải nhạc sĩ hay khách hàng. Tin nhắn trước đã được trả lời, tin mới thì chưa gửi, nên không có gì để nhắc.
       - id: cp7-p3-09
         prompt: What will the woman most likely do by Thursday?
         options: [Edit a video, Compose some music, Redesign a menu, Register for a fair]

@@ -77,16 +77,16 @@ questions:
       vi: >-
         "Furniture" là danh từ không đếm được, nên "rất ít" là "very little". "Few" và "many" đi với danh từ số nhiều, còn dạng so sánh "less" không đứng sau "very".
   - id: cp7-p5-08
-    prompt: The agency's standard contract ____ clients from hiring temporary workers directly during the first six months.
-    options: [denies, revokes, opposes, precludes]
+    prompt: A clause in the contract ____ the agency of any responsibility for damage caused by temporary workers.
+    options: [denies, revokes, prevents, absolves]
     answer: D
     skill: vocabulary
     difficulty: hard
     explanation:
       en: >-
-        To "preclude someone from doing" something is to prevent it. The others do not take this pattern: one "denies" someone a right, "revokes" a license, and "opposes" a plan.
+        To "absolve someone of" responsibility is to free them from it. The others do not take this pattern: one "denies" responsibility, "revokes" a license, and "prevents" someone from doing something.
       vi: >-
-        "Preclude someone from doing" nghĩa là ngăn không cho ai làm gì. Các từ còn lại không dùng với cấu trúc này: "deny someone a right" (không cho ai hưởng quyền), "revoke a license" (thu hồi giấy phép), "oppose a plan" (phản đối kế hoạch).
+        "Absolve someone of responsibility" nghĩa là miễn trách nhiệm cho ai. Các từ còn lại không dùng với cấu trúc này: "deny responsibility" (chối bỏ trách nhiệm), "revoke a license" (thu hồi giấy phép), "prevent someone from doing" (ngăn ai làm gì).
   - id: cp7-p5-09
     prompt: A recruiter from Sequoia Personnel will explain ____ is expected of new staff on their first day.
     options: [that, what, how, whether]

@@ -85,7 +85,7 @@ groups:
           en: >-
             By signing "for the extra $150", the customer accepts a charge. The tablet only holds the form. Nobody asks to measure the stairs or to take anything off the truck.
           vi: >-
-            Khách phải "signed for the extra $150", tức ký đồng ý khoản phụ phí, rồi đội mới được làm. Máy tính bảng chỉ là nơi có mẫu đơn. Không ai yêu cầu đo cầu thang hay dỡ đồ khỏi xe.
+            Đội chỉ được bắt đầu khi khách đã ký đồng ý khoản phụ phí ("has signed for the extra $150"). Máy tính bảng chỉ là nơi có mẫu đơn. Không ai yêu cầu đo cầu thang hay dỡ đồ khỏi xe.
   - passages:
       - kind: letter
         title: Saltmarsh Water Authority

@@ -44,16 +44,16 @@ questions:
       vi: >-
         "In which case" (và nếu vậy thì) thay cho cả ý phía trước, đồng thời nối hai mệnh đề. "In that case" cùng nghĩa nhưng phải có "and" hoặc tách thành câu mới, không nối được chỉ bằng dấu phẩy. "In what case" dùng để hỏi, còn "whose" chỉ sở hữu nên không hợp nghĩa.
   - id: cp8-p5-05
-    prompt: Residents are urged to use water ____ until the reservoir returns to its normal level.
-    options: [narrowly, sparingly, hardly, shortly]
+    prompt: Residents are urged to check their water meters ____ so that any leaks are discovered early.
+    options: [narrowly, periodically, formerly, considerably]
     answer: B
     skill: vocabulary
     difficulty: medium
     explanation:
       en: >-
-        To use something "sparingly" is to use as little as possible. "Hardly" means almost not and cannot stand after the object. "Narrowly" means by a small margin, and "shortly" means soon.
+        To check "periodically" is to check at regular intervals, which is how leaks are found early. "Narrowly" means by a small margin, "formerly" means in the past, and "considerably" describes the size of a change or difference.
       vi: >-
-        "Use water sparingly" là dùng nước tiết kiệm. "Hardly" (hầu như không) không đứng sau tân ngữ. "Narrowly" nghĩa là sít sao, còn "shortly" là sắp, chẳng bao lâu nữa.
+        "Check periodically" là kiểm tra định kỳ, nhờ vậy mới sớm phát hiện rò rỉ. "Narrowly" nghĩa là sít sao, "formerly" là trước đây, còn "considerably" (đáng kể) chỉ mức độ thay đổi hay chênh lệch nên không đi với "check".
   - id: cp8-p5-06
     prompt: The nearest taxi stand is located ____ the train station and the Sheldon Hotel.
     options: [into, among, through, between]
@@ -99,13 +99,13 @@ questions:
       vi: >-
         So sánh số tiền thì dùng "half as much ... as" (chỉ bằng một nửa). "Many" dùng cho danh từ đếm được, còn "more" và "most" không đứng giữa "as ... as".
   - id: cp8-p5-10
-    prompt: Sepia Artist Colors refuses to use cheaper pigments that might ____ the durability of its paints.
-    options: [concede, detract, compromise, discourage]
+    prompt: Sepia Artist Colors refuses to use cheaper pigments that might ____ its reputation for quality.
+    options: [deprive, plummet, tarnish, discourage]
     answer: C
     skill: vocabulary
     difficulty: hard
     explanation:
       en: >-
-        With an object, "compromise" means to weaken or put at risk. "Detract" has a similar sense but needs "from". To "concede" is to admit or give up a point, and one can "discourage" people or actions, not a quality of paint.
+        To "tarnish" a reputation is to damage it. A reputation can "plummet", or fall sharply, but that verb takes no object. "Deprive" needs the pattern "deprive someone of something", and one can "discourage" people or actions, not a reputation.
       vi: >-
-        Khi có tân ngữ, "compromise" nghĩa là làm tổn hại chứ không phải thỏa hiệp. "Detract" gần nghĩa nhưng phải có "from". "Concede" là thừa nhận, nhượng bộ, còn "discourage" (làm nản, can ngăn) dùng cho người hoặc hành động chứ không dùng cho độ bền của màu vẽ.
+        "Tarnish a reputation" là làm hoen ố danh tiếng. "Plummet" (tụt dốc) là nội động từ nên không nhận tân ngữ. "Deprive" (tước đi) phải theo cấu trúc "deprive someone of something", còn "discourage" (làm nản, can ngăn) dùng cho người hoặc hành động chứ không dùng cho danh tiếng.

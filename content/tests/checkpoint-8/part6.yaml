@@ -42,7 +42,7 @@ groups:
           en: >-
             "The latter" is linen, and its higher cost sets up "however", "its finer surface" and "the extra money". "Exactly the same price" contradicts "the extra money". Returning something by mail and free classes leave "its" with nothing to refer to.
           vi: >-
-            "The latter" (loại nêu sau) là vải lanh, và ý đắt gấp đôi dẫn vào "however", "its finer surface", "the extra money" ở câu sau. "Exactly the same price" mâu thuẫn với "the extra money". Câu về gửi trả qua bưu điện và câu về lớp vẽ miễn phí đều khiến "its" không chỉ vật gì.
+            "The latter" (loại nêu sau) là vải lanh, và ý đắt gấp đôi dẫn vào "however", "its finer surface", "the extra money" ở câu sau. "Exactly the same price" mâu thuẫn với "the extra money". Câu về gửi trả qua bưu điện và câu về lớp vẽ miễn phí đều không có danh từ nào để "its" thay thế.
       - id: cp8-p6-04
         options: [readily, seldom, still, always]
         answer: B

@@ -216,7 +216,7 @@ groups:
         text: |
           Dear Mr. Sim,
 
-          I enjoyed the job you found me last winter right up to its final day, and I would like to be considered for one of your June openings. My accounting classes begin at three o'clock every afternoon and run into the evening. Also, I would rather not serve shoppers this time, and I am not able to do any heavy lifting.
+          I enjoyed the job you found me last winter and was sorry when the contract ended. I would now like to be considered for one of your June openings. My accounting classes begin at three o'clock every afternoon and run into the evening. Also, I would rather not serve shoppers this time, and I am not able to do any heavy lifting.
 
           Please note that I have changed banks. The details of my new account are attached.
 
@@ -269,7 +269,7 @@ groups:
         difficulty: hard
         evidence:
           - Anyone who has completed an earlier assignment with us earns $1 an hour more than the rate shown.
-          - I enjoyed the job you found me last winter right up to its final day
+          - I enjoyed the job you found me last winter and was sorry when the contract ended
         explanation:
           en: >-
             The order clerk's rate is $20, but she completed a job for the agency "last winter", so she earns "$1 an hour more": $21. $19 is what she would get as a sales assistant, and $23 as a loader.
