@@ -19,12 +19,37 @@ export interface Storage<T = unknown> {
   folder<Value>(name: string): Storage<Value>;
 }
 
-function decode<T>(text: string): T {
-  const { format, value } = JSON.parse(text) as { format: number; value: T };
-  if (format !== STORAGE_FORMAT) {
-    throw new Error(`Stored data has format ${format}; this app reads ${STORAGE_FORMAT}.`);
+function parse<T>(text: string | null) {
+  try {
+    return JSON.parse(text ?? 'null') as { format: number; value: T } | null;
+  } catch {
+    // A damaged value counts as missing, or it would shut the learner out of all the others.
+    return null;
   }
-  return value;
+}
+
+/** One value, or none. */
+function decode<T>(text: string | null): T[] {
+  const stored = parse<T>(text);
+  if (!stored) return [];
+  if (stored.format !== STORAGE_FORMAT) {
+    throw new Error(`Stored data has format ${stored.format}; this app reads ${STORAGE_FORMAT}.`);
+  }
+  return [stored.value];
+}
+
+/** The same device, until `stopWriting` makes it ignore new values. */
+export function withWriteSwitch(device: Device): Device & { stopWriting(): void } {
+  let writable = true;
+  return {
+    getAllKeys: () => device.getAllKeys(),
+    multiGet: (keys) => device.multiGet(keys),
+    multiRemove: (keys) => device.multiRemove(keys),
+    setItem: (key, value) => (writable ? device.setItem(key, value) : Promise.resolve()),
+    stopWriting() {
+      writable = false;
+    },
+  };
 }
 
 export function openStorage<T = unknown>(device: Device, path: string): Storage<T> {
@@ -41,7 +66,9 @@ export function openStorage<T = unknown>(device: Device, path: string): Storage<
       const wanted = keys ?? (await storage.keys());
       const pairs = wanted.length > 0 ? await device.multiGet(wanted.map(inFolder)) : [];
       return Object.fromEntries(
-        pairs.flatMap(([key, text]) => (text ? [[key.slice(prefix.length), decode<T>(text)]] : [])),
+        pairs.flatMap(([key, text]) =>
+          decode<T>(text).map((value) => [key.slice(prefix.length), value]),
+        ),
       );
     },
     write: (key, value) =>

@@ -51,7 +51,10 @@ export async function openOutbox(storage: Storage, notices: Notices, newId: () =
     const eventIds = events.slice(0, LIMITS.eventsPerBatch).map(({ id }) => id);
     const made = { id: newId(), eventIds };
     await writing;
-    await sealFolder.write(made.id, made).catch(notices.unsaved);
+    // Another tab would send the batch without any event that only this one holds.
+    if (eventIds.every((id) => savedIds.has(id))) {
+      await sealFolder.write(made.id, made).catch(notices.unsaved);
+    }
     return made;
   }
 
@@ -70,10 +73,12 @@ export async function openOutbox(storage: Storage, notices: Notices, newId: () =
 
     /** The same batch under the same id until it is acknowledged, even after a kill. */
     async nextBatch(): Promise<Batch | null> {
+      // Before the events, or another tab's seal could name one that this tab has not read.
+      seal ??= Object.values(await sealFolder.readAll())[0];
       const sentElsewhere = await readStorage();
       if (queued().length === 0) return null;
       const unsent = queued().filter(({ id }) => !sentElsewhere.has(id));
-      seal ??= Object.values(await sealFolder.readAll())[0] ?? (await newSeal(unsent));
+      seal ??= await newSeal(unsent);
       const sealed = new Set(seal.eventIds);
       return {
         id: seal.id,
@@ -82,10 +87,15 @@ export async function openOutbox(storage: Storage, notices: Notices, newId: () =
       };
     },
 
-    async acknowledge({ id, settles }: Batch) {
+    /**
+     * The batch leaves the queue as `keepEffects` begins, so that no render counts it twice, and
+     * leaves storage once that has ended, so that no kill hides it.
+     */
+    async acknowledge({ id, settles }: Batch, keepEffects: () => Promise<unknown>) {
       seal = undefined;
       store.setState({ events: queued().filter((event) => !settles.has(event.id)) });
       for (const eventId of settles) savedIds.delete(eventId);
+      await keepEffects();
       // Events first: left without their seal, they would be sent again under a new id.
       await eventFolder.remove([...settles]);
       await sealFolder.remove([id]);

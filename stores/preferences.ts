@@ -7,9 +7,9 @@ import type { Notices } from './notices';
 
 type Choices = Partial<Preferences>;
 
-interface StoredPreferences {
+interface PreferencesState {
   chosen: Choices;
-  unsent: Choices | null;
+  unsent: Choices;
 }
 
 /** A choice applies at once, and is written to the server until that succeeds. */
@@ -18,26 +18,41 @@ export async function openPreferences(
   notices: Notices,
   upload: (choices: Choices) => Promise<void>,
 ) {
-  const stored = await storage.read<StoredPreferences>('preferences');
-  const store = createStore<StoredPreferences>(() => stored ?? { chosen: {}, unsent: null });
-  store.subscribe((state) => storage.write('preferences', state).catch(notices.unsaved));
+  // One key an unsent choice, so that another browser tab cannot overwrite it with its own.
+  const unsentFolder = storage.folder('unsent-preferences');
+  const [stored, waiting] = await Promise.all([
+    storage.read<Choices>('preferences'),
+    unsentFolder.readAll() as Promise<Choices>,
+  ]);
+  const store = createStore<PreferencesState>(() => ({
+    chosen: { ...stored, ...waiting },
+    unsent: waiting,
+  }));
+  store.subscribe(({ chosen }) => storage.write('preferences', chosen).catch(notices.unsaved));
   const inTurn = pLimit(1);
 
   return {
     store,
 
-    choose: (choices: Choices) =>
+    choose(choices: Choices) {
+      for (const [name, value] of Object.entries(choices)) {
+        unsentFolder.write(name, value).catch(notices.unsaved);
+      }
       store.setState(({ chosen, unsent }) => ({
         chosen: { ...chosen, ...choices },
         unsent: { ...unsent, ...choices },
-      })),
+      }));
+    },
 
     send: () =>
       inTurn(async () => {
         const { unsent } = store.getState();
-        if (!unsent) return;
+        const names = Object.keys(unsent);
+        if (names.length === 0) return;
         await withDeadline(() => upload(unsent));
-        if (store.getState().unsent === unsent) store.setState({ unsent: null });
+        if (store.getState().unsent !== unsent) return;
+        store.setState({ unsent: {} });
+        await unsentFolder.remove(names);
       }),
 
     /** Takes what other devices chose, unless the reply may be older than a choice made here. */

@@ -10,10 +10,18 @@ const isWorthless = (error: unknown) =>
 /** A receipt is kept from the moment of paying until the server has answered for it. */
 export function openReceipts(storage: Storage, link: ServerLink, notices: Notices) {
   const pending = storage.folder<Receipt>('receipts');
+  const unsaved = new Map<string, Receipt>();
 
   async function present(receipt: Receipt) {
-    const forget = () => pending.remove([receipt.transactionId]);
-    await pending.write(receipt.transactionId, receipt).catch(notices.unsaved);
+    const { transactionId } = receipt;
+    function forget() {
+      unsaved.delete(transactionId);
+      return pending.remove([transactionId]);
+    }
+    await pending.write(transactionId, receipt).catch((cause: unknown) => {
+      unsaved.set(transactionId, receipt);
+      notices.unsaved(cause);
+    });
     try {
       const renewal = await link.decide('renew', receipt);
       await forget();
@@ -24,15 +32,19 @@ export function openReceipts(storage: Storage, link: ServerLink, notices: Notice
     }
   }
 
-  async function presentPending() {
-    for (const receipt of Object.values(await pending.readAll())) {
-      try {
-        notices.post({ kind: 'renewed', renewal: await present(receipt) });
-      } catch (error) {
-        if (!isWorthless(error)) throw error;
-        notices.post({ kind: 'error', error });
-      }
+  async function presentAndTell(receipt: Receipt) {
+    try {
+      notices.post({ kind: 'renewed', renewal: await present(receipt) });
+    } catch (error) {
+      if (!isWorthless(error)) throw error;
+      notices.post({ kind: 'error', error });
     }
+  }
+
+  /** Each goes by itself, so one that is refused holds up no other. */
+  async function presentPending() {
+    const waiting = { ...(await pending.readAll()), ...Object.fromEntries(unsaved) };
+    await Promise.all(Object.values(waiting).map(presentAndTell));
   }
 
   return { present, presentPending };

@@ -5,6 +5,7 @@ import { Failure } from '@/domain/failure';
 import { withDeadline } from '@/services/deadline';
 import type { LearnerView } from './learnerView';
 import type { Outbox } from './outbox';
+import type { TabTurns } from './tabTurns';
 
 export type ServerLink = ReturnType<typeof createServerLink>;
 
@@ -14,6 +15,7 @@ export function createServerLink(
   callApi: CallApi,
   outbox: Outbox,
   view: LearnerView,
+  amongTabs: TabTurns,
 ) {
   const inTurn = pLimit(1);
   let closed = false;
@@ -29,18 +31,23 @@ export function createServerLink(
     return reply;
   }
 
-  async function drain() {
+  /** False if nothing was waiting. */
+  async function sendBatch() {
     assertOpen();
-    for (let batch; (batch = await outbox.nextBatch());) {
-      const { id: changeId, events } = batch;
-      const reply = await send('sync', { changeId, events });
-      // Started together, so that no render sees an event both in the state and in the queue.
-      await Promise.all([
-        outbox.setAside(reply.output.rejected.flatMap((index) => events[index] ?? [])),
-        outbox.acknowledge(batch),
-        view.accept(reply),
-      ]);
-    }
+    const batch = await outbox.nextBatch();
+    if (!batch) return false;
+    const { id: changeId, events } = batch;
+    const reply = await send('sync', { changeId, events });
+    const rejected = reply.output.rejected.flatMap((index) => events[index] ?? []);
+    await outbox.acknowledge(batch, () =>
+      Promise.all([view.accept(reply), outbox.setAside(rejected)]),
+    );
+    return true;
+  }
+
+  async function drain() {
+    // Two tabs at once would each seal the same events, under different ids.
+    while (await amongTabs(sendBatch));
   }
 
   /** The deadline covers the wait for a turn, and work that has outlived it is never begun. */
@@ -66,6 +73,8 @@ export function createServerLink(
         await view.accept(reply);
         return reply.output;
       }),
+
+    assertOpen,
 
     close() {
       closed = true;

@@ -61,14 +61,17 @@ export function createMediaStore(baseUrl: string, cache: MediaCache): MediaStore
     forget: cache.remove,
     async prefetch(paths, onProgress) {
       const wanted = distinct(paths);
-      const limit = pLimit(DOWNLOADS_AT_ONCE);
       let done = 0;
-      await limit
-        .map(wanted, async (path) => {
-          await urlFor(path);
-          onProgress?.(++done / wanted.length);
-        })
-        .finally(limit.clearQueue);
+      let failed = false;
+      await pLimit(DOWNLOADS_AT_ONCE).map(wanted, async (path) => {
+        if (failed) return;
+        await urlFor(path).catch((error: unknown) => {
+          failed = true;
+          throw error;
+        });
+        // A straggler would set back the progress of a retry.
+        if (!failed) onProgress?.(++done / wanted.length);
+      });
     },
   };
 }
