@@ -13,12 +13,22 @@ import { mediaStore } from './media';
 /** Changes whenever a clip moves on, which counts as study. */
 export const audioPulse = createStore(() => 0);
 
+/** Set for as long as a clip is wanted. */
+let stopCurrent: (() => void) | undefined;
+
+async function openPlayer() {
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+  const player = createAudioPlayer();
+  // A phone resumes what it has paused, even a clip that we have stopped since.
+  player.addListener('playbackStatusUpdate', ({ playing }) => {
+    if (playing && !stopCurrent) player.pause();
+  });
+  return player;
+}
+
 // One player for the whole app: Android stalls after about 40.
 let shared: Promise<AudioPlayer> | undefined;
-const sharedPlayer = () =>
-  (shared ??= setAudioModeAsync({ playsInSilentMode: true }).then(() => createAudioPlayer()));
-
-let stopCurrent: (() => void) | undefined;
+const sharedPlayer = () => (shared ??= openPlayer());
 
 export interface ClipRequest {
   path: MediaPath;
@@ -38,6 +48,7 @@ export function playClip(request: ClipRequest, report: (change: Partial<Playback
   function finish(phase: Playback['phase']) {
     if (stage === 'over') return;
     stage = 'over';
+    stopCurrent = undefined;
     clearTimeout(deadline);
     subscription?.remove();
     // Also after the end, or the next source would start by itself.
@@ -48,19 +59,21 @@ export function playClip(request: ClipRequest, report: (change: Partial<Playback
   async function start(loaded: AudioPlayer) {
     stage = 'starting';
     loaded.setPlaybackRate(speed, 'high');
-    if (from > 0) await loaded.seekTo(from);
+    // With no tolerances given, iOS may land at any distance from the place.
+    if (from > 0) await loaded.seekTo(from, 0, 0);
     if (stage === 'starting') loaded.play();
   }
 
   async function follow(source: AudioPlayer, status: AudioStatus) {
     const { currentTime: position, duration } = status;
     if (status.error) return mediaStore.forget(path).then(() => finish('failed'));
-    if (stage === 'loading' && status.isLoaded && duration > 0) return start(source);
+    // A status may be a late one of the clip before, so the player is asked whether it has loaded.
+    if (stage === 'loading' && source.isLoaded && duration > 0) return start(source);
     if (stage === 'starting' && (status.playing || status.didJustFinish)) stage = 'heard';
     if (stage !== 'heard') return;
     clearTimeout(deadline);
     audioPulse.setState(position);
-    // The system pauses a clip for a call, or when the earphones come out.
+    // The system pauses a clip for a call, and on iOS when the earphones come out.
     const interrupted = source.paused && !status.isBuffering;
     report({ position, duration, phase: interrupted ? 'paused' : 'playing' });
     if (status.didJustFinish) finish('ended');
