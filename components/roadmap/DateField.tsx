@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -20,28 +20,25 @@ export interface DateFieldProps {
 export function DateField({ label, value, min, max, onChange }: DateFieldProps) {
   const { date, language } = useText();
   const [picking, setPicking] = useState(false);
+  const picker = {
+    value: parseISO(value ?? min),
+    minimumDate: parseISO(min),
+    maximumDate: parseISO(max),
+    onValueChange: (_: unknown, picked: Date) => onChange(format(picked, 'yyyy-MM-dd')),
+  };
+  // Drawn as a component, Android's dialog would jump back to `value` at each redraw.
+  const pick = () =>
+    Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setPicking(!picking);
   return (
     <>
       <Button
         variant="outline"
         icon="calendar"
         label={value ? date(dayOfIsoDate(value)) : label}
-        onPress={() => setPicking(!picking)}
+        onPress={pick}
       />
       {picking && (
-        <DateTimePicker
-          value={parseISO(value ?? min)}
-          minimumDate={parseISO(min)}
-          maximumDate={parseISO(max)}
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          locale={language}
-          accentColor={colors.brand}
-          onDismiss={() => setPicking(false)}
-          onValueChange={(_, picked) => {
-            setPicking(false);
-            onChange(format(picked, 'yyyy-MM-dd'));
-          }}
-        />
+        <DateTimePicker {...picker} display="inline" locale={language} accentColor={colors.brand} />
       )}
     </>
   );

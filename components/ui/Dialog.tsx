@@ -30,7 +30,7 @@ export function Dialog({ title, message, onClose, actions, children }: Props) {
             </Text>
             <IconButton icon="close" tone="quiet" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
             {message !== undefined && <Text color="secondary">{message}</Text>}
             {children}
           </ScrollView>
@@ -50,5 +50,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   card: { width: '100%', maxWidth: 420, maxHeight: '90%' },
+  // On a phone, a child that may grow would stretch the card to its greatest height.
+  scroll: { flexGrow: 0 },
   content: { gap: space.md },
 });
