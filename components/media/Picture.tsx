@@ -31,7 +31,12 @@ export function Picture({ path, label, style }: Props) {
   return (
     <View style={[styles.frame, style]}>
       {uri && (
-        <Image source={{ uri }} accessibilityLabel={label ?? ''} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessible={label !== undefined}
+          accessibilityLabel={label ?? ''}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {uri === null && <Icon name="image-outline" size={28} color={colors.muted} />}
       {uri === null && label && <Text color="secondary">{t('media.noPicture')}</Text>}

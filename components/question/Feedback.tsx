@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Column, Pill, Row, Text, type PillProps } from '@/components/ui';
+import { Column, Pill, Row, Text, useAnnouncement, type PillProps } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import type { Localized } from '@/domain/content';
 import { useText } from '@/locales/useText';
@@ -17,6 +17,7 @@ export const verdictOf = (chosen: unknown, answer: unknown): Verdict =>
 
 export function Feedback({ verdict, explanation }: { verdict: Verdict; explanation: Localized }) {
   const { t, local } = useText();
+  useAnnouncement(t(`question.${verdict}`));
   return (
     <Column gap="sm" aria-live="polite" style={styles.feedback}>
       <Row>

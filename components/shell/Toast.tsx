@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Icon, IconButton, Row, Text } from '@/components/ui';
+import { Icon, IconButton, Row, Text, useAnnouncement } from '@/components/ui';
 import type { IconName } from '@/constants/emblems';
 import { colors, radii, space } from '@/constants/theme';
 import { useText } from '@/locales/useText';
@@ -13,6 +13,7 @@ interface Props {
 /** Takes room of its own, so that it never covers an answer. */
 export function Toast({ icon, message, onClose }: Props) {
   const { t } = useText();
+  useAnnouncement(message);
   return (
     <Row role="status" aria-live="polite" style={styles.toast}>
       <Icon name={icon} color={colors.gold} />

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface BannerProps {
   tone?: Tone;
@@ -18,6 +19,7 @@ export interface BannerProps {
 
 export function Banner({ tone = 'brand', icon, title, message, action }: BannerProps) {
   const { ink, fill } = tones[tone];
+  useAnnouncement(tone === 'wrong' ? message : undefined);
   const body = (
     <Row
       top

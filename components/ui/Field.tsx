@@ -5,6 +5,7 @@ import { colors, radii, sizes, space, type } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -16,6 +17,7 @@ export interface FieldProps extends TextInputProps {
 
 export function Field({ label, icon, error, trailing, onBlur, ...input }: FieldProps) {
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text variant="label" color="secondary" style={styles.note}>

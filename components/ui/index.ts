@@ -25,4 +25,5 @@ export * from './StepRow';
 export * from './Text';
 export * from './Toggle';
 export * from './Touchable';
+export * from './useAnnouncement';
 export * from './useReducedMotion';
