@@ -55,6 +55,25 @@ describe('two browser tabs', () => {
     expect([syncFaultIn(left), syncFaultIn(right)]).toEqual([null, null]);
   });
 
+  it.each([1, 2, 3])(
+    'lose no answer when one is put to sleep at read %i of its turn',
+    async (read) => {
+      const { left, right, disk, network, server } = await inTwoTabs();
+      const ids = takeQuiz(left);
+      await pass();
+      let reads = 0;
+      disk.latency = () => (++reads === read ? 5 * SECOND : 0);
+      const sleeper = right.flush();
+      await pass();
+
+      ids.push(...takeQuiz(left, 'g2a'));
+      network.next('sync', { drop: 'request' });
+      await finished(Promise.all([left.flush(), sleeper]));
+      await finished(left.flush());
+      expect(eventIdsOn(server)).toEqual(expect.arrayContaining(ids));
+    },
+  );
+
   it('lose no answer that one of them had no room to store', async () => {
     const { left, right, disk, network, server } = await inTwoTabs();
     // Room for a batch's list of ids, but not for an answer.
