@@ -112,6 +112,19 @@ describe('an estimate', () => {
     expect(Math.abs(reading - asInTheExam)).toBeLessThan(Math.abs(reading - plainAverage));
   });
 
+  it('believes a strong part on ten answers, beside sixty in each weak one', () => {
+    const { reading } = estimateFrom({ ...inEachPart([24, 60]), 7: [8, 10] });
+    const asInTheExam = 500 * (0.46 * 0.4 + 0.54 * 0.8);
+    expect(Math.abs(reading - asInTheExam)).toBeLessThan(15);
+  });
+
+  it('lets one section stand in for an unanswered one, with a wider range', () => {
+    const both = estimateFrom(inEachPart([48, 60]));
+    const readingOnly = estimateFrom(inEachPart([0, 0], [48, 60]));
+    expect(readingOnly.total).toBe(both.total);
+    expect(widthOf(readingOnly)).toBeGreaterThan(widthOf(both));
+  });
+
   it.each([18, 30, 48])('agrees with the table at %i of 60 in every part', (right) => {
     const { low, high } = estimateFrom(inEachPart([right, 60]));
     expect(low).toBeLessThan((right / 60) * 1000);

@@ -67,7 +67,7 @@ export function openAccount(library: Library) {
   return {
     learner,
 
-    /** Words and grammar are always answered rightly: they open the checkpoint but feed no score. */
+    /** Words and grammar are answered rightly: they open the checkpoint but feed no score. */
     study(activity: RunActivity, id: string, answer: Answerer) {
       const content = library.find({ kind: CONTENT_KINDS[activity], id });
       if (!content) throw new Error(`The plan names "${id}", which is not in the course.`);

@@ -11,7 +11,7 @@ import { openAccount, type Account, type Answerer } from './account';
 import type { World } from './world';
 
 export const MILESTONES = 3;
-/** How far from the goal a learner stands when the checkpoint and its advice are put to the test. */
+/** How far from the goal a learner stands when the checkpoint and its advice are judged. */
 export const GOAL_GAP = 50;
 
 export interface Measurement {
