@@ -1,6 +1,5 @@
 import type { Revisions, StateUpdate } from '@/domain/api';
 import { monthOf, type Day } from '@/domain/calendar';
-import { closeOldDays } from '@/domain/closeOldDays';
 import { evolve, type Journal, type Learner, type LearnerDraft } from '@/domain/learner';
 import { distinct } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
@@ -72,7 +71,6 @@ export function changeLearner<Output>(
     change.apply((draft) => {
       draft.state.summary.zone = keepAhead(before.summary.zone, now);
     });
-    change.apply(closeOldDays);
     const output = await work(change);
     await logClosedDays(change, closedDays);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '@/domain/api';
 import type { Day } from '@/domain/calendar';
+import { closeOldDays } from '@/domain/closeOldDays';
 import { ACTIVITIES, type StudyEvent } from '@/domain/events';
 import { applyEvents } from '@/domain/reducer';
 import { Refusal } from '@/domain/refusal';
@@ -29,6 +30,8 @@ export const sync: Handler<'sync'> = {
   change({ changeId, events: sent }, change) {
     const events = sent.map((event) => eventSchema.safeParse(event).data);
     return once(change, 'sync', { changeId, events }, () => {
+      // Here, where days are added, so that Home never pays for the monthly log.
+      change.apply(closeOldDays);
       const graded = events.map((event) => event && change.library.grade(event));
       change.apply((draft) =>
         applyEvents(
