@@ -1,7 +1,7 @@
 import { chartEstimate, liveEstimate, noteFirstAnswer, partsByWeakness } from './accuracy';
 import { showsKeys, type Attempt, type CheckpointVerdict, type TestResult } from './attempts';
 import type { QuestionGroup } from './content';
-import type { Part } from './exam';
+import { PARTS, type Part } from './exam';
 import { todayOf, type Learner, type LearnerDraft } from './learner';
 import { distinct, pushBounded } from './lists';
 import { addExtraSets, passMilestone, setBaseline } from './milestones';
@@ -9,7 +9,7 @@ import { countBySkill } from './mistakes';
 import { hasExpired, slotOf, type Answers } from './paper';
 import { Refusal } from './refusal';
 import { activeMilestone, levelOf } from './roadmap';
-import { poolTallies, scoreTest, talliesOf, type Score } from './scoring';
+import { poolTallies, scoreTest, talliesOf, type Score, type Tallies } from './scoring';
 
 const TESTS_CHARTED = 60;
 const WEAK_PARTS = 2;
@@ -90,6 +90,17 @@ export function resultOf(learner: Learner, attempt: Attempt, marks: Mark[]): Tes
   };
 }
 
+/** Spreads a test's right answers evenly: in the paper's order they would give away its keys. */
+function noteTallies(draft: LearnerDraft, tallies: Tallies) {
+  for (const part of PARTS) {
+    const { correct, total } = tallies[part];
+    const rightAmong = (count: number) => Math.round((count * correct) / total);
+    for (let count = 1; count <= total; count++) {
+      noteFirstAnswer(draft, part, rightAmong(count) > rightAmong(count - 1));
+    }
+  }
+}
+
 function noteFirstAnswers(
   draft: LearnerDraft,
   attempt: Attempt,
@@ -98,10 +109,10 @@ function noteFirstAnswers(
 ) {
   const form = draft.state.questions.forms[attempt.formId];
   if (!form) return;
-  for (const { part, blank, correct } of marks) {
-    const isEvidence = !form.answeredParts.includes(part) && !(blank && hasManyBlanks(result));
-    if (isEvidence) noteFirstAnswer(draft, part, correct);
-  }
+  const evidence = marks.filter(
+    ({ part, blank }) => !form.answeredParts.includes(part) && !(blank && hasManyBlanks(result)),
+  );
+  noteTallies(draft, talliesOf(evidence));
   form.answeredParts = distinct([...form.answeredParts, ...marks.map(({ part }) => part)]);
   form.keysShown ||= showsKeys(result);
   chartEstimate(draft, todayOf(draft));
