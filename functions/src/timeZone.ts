@@ -1,5 +1,5 @@
 import { tzOffset, tzScan } from '@date-fns/tz';
-import { DAY, dayOf, MINUTE, type ZoneOffset } from '@/domain/calendar';
+import { DAY, dayOf, MINUTE, monthOf, type ZoneOffset } from '@/domain/calendar';
 import type { Zone } from '@/domain/state';
 
 const DEFAULT_ZONE = 'Asia/Saigon';
@@ -18,8 +18,12 @@ function canonicalName(timeZone: string) {
 
 const offsetIn = (name: string, instant: number) => tzOffset(name, new Date(instant));
 
+// `tzScan` steps by months and hours from its start: from a 31st it can miss a change, and from
+// mid-hour it finds one late.
+const startOfMonth = (instant: number) => new Date(monthOf(Math.floor(instant / DAY)));
+
 const changesIn = (name: string, from: number, to: number): ZoneOffset[] =>
-  tzScan(name, { start: new Date(from), end: new Date(to) })
+  tzScan(name, { start: startOfMonth(from), end: new Date(to) })
     .map(({ date, offset }) => ({ from: date.getTime(), minutes: offset }))
     .filter((change) => change.from > from && change.from <= to);
 
