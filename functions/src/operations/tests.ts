@@ -9,6 +9,7 @@ import {
   showsKeys,
   type Attempt,
 } from '@/domain/attempts';
+import { findById } from '@/domain/catalog';
 import { PARTS } from '@/domain/exam';
 import { paperSections, type TestChoice } from '@/domain/paper';
 import { Refusal } from '@/domain/refusal';
@@ -48,6 +49,10 @@ export const startTest: Handler<'startTest'> = {
     z.object({ kind: z.literal('part'), formId: idSchema, part: z.literal(PARTS) }),
   ]),
   async change(test, change) {
+    // A made-up id could name another test's slot, and resume that paper on a longer clock.
+    if ('formId' in test && !findById(change.library.forms, test.formId)) {
+      throw new Refusal('not-found', 'No such test.');
+    }
     const openId = resumableAttemptId(change.learner, test);
     const attempt = openId
       ? await loadAttempt(change.reader, change.uid, openId)
