@@ -48,6 +48,8 @@ export const api = onCall(
 export const media = onRequest({ region: FUNCTIONS_REGION, cors: true }, (request, response) => {
   const options = { root: join(__dirname, '../media'), immutable: true, maxAge: '1y' };
   response.sendFile(basename(request.path) || 'none', options, (error) => {
-    if (error && !response.headersSent) response.sendStatus(404);
+    if (!error || response.headersSent) return;
+    response.removeHeader('Cache-Control');
+    response.sendStatus('status' in error && error.status === 416 ? 416 : 404);
   });
 });
