@@ -50,9 +50,13 @@ const rankedBy = (parts: readonly Part[], measure: (part: Part) => number) =>
     (part) => -EXAM_QUESTIONS[part],
   );
 
-/** Most first: how many of the exam's questions the learner would now get wrong in each part. */
+/** How many of the exam's questions in this part the learner would now get wrong. */
+export const roomToGain = (tallies: Tallies, part: Part) =>
+  errorRate(tallies, part) * EXAM_QUESTIONS[part];
+
+/** Most first. */
 export const partsByRoomToGain = (tallies: Tallies) =>
-  rankedBy(PARTS, (part) => errorRate(tallies, part) * EXAM_QUESTIONS[part]);
+  rankedBy(PARTS, (part) => roomToGain(tallies, part));
 
 /** Weakest first. Smoothing alone could name a part without a single miss, so those go last. */
 export const partsByWeakness = (tallies: Tallies) =>

@@ -27,7 +27,7 @@ export interface TestResult {
   score: Score | null;
   /** Null for a checkpoint whose milestone is gone, and for other tests. */
   checkpoint: CheckpointVerdict | null;
-  /** The baseline that a lower placement replaced. */
+  /** The learner's level, if this placement fell below it. */
   loweredFrom: number | null;
 }
 

@@ -183,6 +183,14 @@ describe('once the plan is done', () => {
     expect(leaders.sort()).toEqual(['mid', 'set', 'theory']);
   });
 
+  it('short days move through the parts, and do not drill the weakest alone', () => {
+    const learner = withPlanDone(10);
+    const sets = times(12, () => doTheDay(learner, 10))
+      .flat()
+      .filter(({ kind }) => kind === 'set');
+    expect(new Set(sets.map(({ refId }) => refId.slice(0, 2))).size).toBeGreaterThanOrEqual(3);
+  });
+
   it('each further day brings work that the learner has not done before', () => {
     const learner = withPlanDone(0);
     const seen = new Set(['wordReview', 'mistakes', 'checkpoint']);

@@ -1,8 +1,8 @@
-import { partsByRoomToGain, recentTallies } from './accuracy';
+import { recentTallies, roomToGain } from './accuracy';
 import { readinessFor } from './advice';
 import type { Day } from './calendar';
 import { findSubtopic } from './catalog';
-import { TEST_MINUTES } from './exam';
+import { PARTS, TEST_MINUTES } from './exam';
 import { todayOf, type Learner } from './learner';
 import { interleave, sortedBy } from './lists';
 import { countBySkill, dueMistakes, notebookOf } from './mistakes';
@@ -42,18 +42,35 @@ function planTasks(items: PlanItem[]): Task[] {
   );
 }
 
+/** New sets first. Parts take turns in proportion to their room to gain, so none is left stale. */
+function optionalSets(learner: Learner) {
+  const { state } = learner;
+  const tallies = recentTallies(state);
+  const candidates = PARTS.flatMap((part) => {
+    const room = roomToGain(tallies, part);
+    const turnsHad = state.summary.setsSincePass[part].count;
+    return setsToServe(learner, part).map((set, index) => ({
+      set,
+      claim: room / (turnsHad + index + 1),
+    }));
+  });
+  return sortedBy(
+    candidates,
+    ({ set }) => Number(isDone(state, 'set', set.id)),
+    ({ claim }) => -claim,
+  ).map(({ set }) => set);
+}
+
 /** Weak parts, the next vocabulary, and the grammar behind mistakes in Parts 5 and 6. */
 function optionalTasks(learner: Learner, day: Day): Task[] {
   const { state, catalog } = learner;
-  const weakParts = partsByRoomToGain(recentTallies(state)).slice(0, 3);
-  const sets = interleave(weakParts.map((part) => setsToServe(learner, part)));
   const missed = notebookOf(learner).filter(({ part }) => part === 5 || part === 6);
   const subtopicIds = sortedBy(
     countBySkill(missed).filter(({ skill }) => findSubtopic(catalog, skill)),
     ({ skill }) => state.grammar.practice[skill]?.finishedStep ?? 0,
   ).map(({ skill }) => skill);
   const sections = [
-    sets.map((set) => setTask(learner, set)),
+    optionalSets(learner).map((set) => setTask(learner, set)),
     catalog.vocabTopics.flatMap(({ id }) => stepTasks(learner, VOCAB_QUIZZES, id)),
     subtopicIds.flatMap((id) =>
       isSubtopicDone(state, id)

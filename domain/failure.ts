@@ -15,6 +15,7 @@ export type FailureReason =
   | 'social-failed'
   | 'purchase-cancelled'
   | 'purchase-failed'
+  | 'purchase-unconfirmed'
   | 'nothing-to-restore';
 
 /** Something outside the rules went wrong; a rule that says no throws a `Refusal`. */

@@ -37,6 +37,12 @@ describe('a study day', () => {
     expect(currentStreak(learner)).toBe(0);
   });
 
+  it('is not made by two devices for the same forty short spells', () => {
+    const learner = onTheFirstEvening();
+    times(80, (index) => reportStudy(learner, SIGN_UP + (index % 40) * MINUTE, 12 * SECOND));
+    expect(minutesByDate(learner)).toEqual({ '2027-01-04': 8 });
+  });
+
   it('is not made by twelve minutes that straddle local midnight', () => {
     const learner = signUp();
     learner.now = inVietnam('2027-01-04 23:53');

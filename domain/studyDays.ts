@@ -7,15 +7,30 @@ import { extendStreak } from './streaks';
 export const STUDY_DAY_MINUTES = 10;
 /** Study time that arrives later than this is dropped. */
 export const LATE_STUDY_LIMIT = 30 * DAY;
-/** A day remembers its longest spans, to tell what another device has already counted. */
+/** A day remembers its spans, to tell what another device has already counted. */
 const SPANS_PER_DAY = 16;
 
 const durationOf = ({ from, to }: Period) => to - from;
+
+const covering = (spans: Period[]): Period => ({
+  from: Math.min(...spans.map(({ from }) => from)),
+  to: Math.max(...spans.map(({ to }) => to)),
+});
 
 export const isStudyDay = (activeMs: number) => activeMs >= STUDY_DAY_MINUTES * MINUTE;
 
 export const activeMsOn = ({ summary }: LearnerState, day: Day) =>
   summary.openDays.find((open) => open.day === day)?.activeMs ?? 0;
+
+/** Past the limit, the narrowest gap closes: it earns nothing, and no time can count twice. */
+function bounded(unordered: Period[]) {
+  const spans = sortedBy(unordered, ({ from }) => from);
+  if (spans.length <= SPANS_PER_DAY) return spans;
+  const gaps = spans.map(({ to }, index) => (spans[index + 1]?.from ?? Infinity) - to);
+  const narrowest = gaps.indexOf(Math.min(...gaps));
+  spans.splice(narrowest, 2, covering(spans.slice(narrowest, narrowest + 2)));
+  return spans;
+}
 
 function addSpan(draft: LearnerDraft, day: Day, span: Period) {
   const { openDays } = draft.state.summary;
@@ -24,14 +39,11 @@ function addSpan(draft: LearnerDraft, day: Day, span: Period) {
 
   const touches = ({ from, to }: Period) => from <= span.to && to >= span.from;
   const touched = record.spans.filter(touches);
-  const merged = {
-    from: Math.min(span.from, ...touched.map(({ from }) => from)),
-    to: Math.max(span.to, ...touched.map(({ to }) => to)),
-  };
+  const merged = covering([span, ...touched]);
   const spans = [merged, ...record.spans.filter((other) => !touches(other))];
   const countedBefore = isStudyDay(record.activeMs);
   record.activeMs += durationOf(merged) - sumOf(touched, durationOf);
-  record.spans = sortedBy(spans, (other) => -durationOf(other)).slice(0, SPANS_PER_DAY);
+  record.spans = bounded(spans);
   if (!countedBefore && isStudyDay(record.activeMs)) extendStreak(draft, day);
 }
 

@@ -31,7 +31,10 @@ export function useRenewal() {
   async function buy(productId: string) {
     const result = await store.purchase(productId);
     if (result.outcome !== 'purchased') throw new Failure(`purchase-${result.outcome}`);
-    return receipts.present(result.receipt);
+    return receipts.present(result.receipt).catch((error: unknown) => {
+      // "Try again" would make the learner pay twice.
+      throw error instanceof Failure ? new Failure('purchase-unconfirmed', error) : error;
+    });
   }
 
   async function restore() {

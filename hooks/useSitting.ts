@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { SECOND } from '@/domain/calendar';
@@ -17,6 +18,8 @@ export function useSitting(attemptId: string) {
 /** Measures elapsed time, so neither a slow tick nor a change of the phone's clock affects it. */
 export function useSittingClock(attemptId: string, running: boolean) {
   const { sittings } = useSession();
+  // A screen that locked itself during a long text would pause the test.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
     if (!running) return;
     let last = performance.now();

@@ -6,6 +6,8 @@ import {
   Hero,
   ListRow,
   Loading,
+  Pill,
+  Row,
   ScreenFrame,
   Section,
 } from '@/components/ui';
@@ -23,9 +25,6 @@ export function PointsScreen() {
   const { history, redeem } = usePoints();
   const { points } = learner.state.summary;
   const { days, cost, pointsMissing } = redemptionOffer(learner);
-  const tiers = learner.catalog.config.streakTiers.map(
-    (tier) => `${t('common.days', { count: tier.days })}: +${tier.points}`,
-  );
 
   const header = (
     <>
@@ -53,7 +52,22 @@ export function PointsScreen() {
       ) : (
         <Banner icon="star" message={t('points.missing', { count: pointsMissing })} />
       )}
-      <Section title={t('points.history')} hint={t('points.tiers', { tiers: tiers.join(' · ') })} />
+      <Section title={t('points.tiers')}>
+        <Row wrap>
+          {learner.catalog.config.streakTiers.map((tier) => (
+            <Pill
+              key={tier.days}
+              tone="waiting"
+              icon="flame"
+              label={`${t('common.days', { count: tier.days })}: ${tier.points}`}
+            />
+          ))}
+        </Row>
+      </Section>
+      <Section
+        title={t('points.history')}
+        hint={history.isEnabled ? undefined : t('points.noHistory')}
+      />
     </>
   );
 

@@ -67,7 +67,7 @@ export function PlanScreen({ route, navigation: { navigate } }: ScreenProps<'Pla
       <Hero
         look={state === 'passed' ? 'success' : 'dark'}
         title={`${t('milestone.numbered', { number })}: ${t('milestone.range', { fromScore, toScore })}`}
-        hint={t(`plan.hint.${state}`)}
+        hint={t(`plan.hint.${unlocked ? 'unlocked' : state}`)}
       >
         <ProgressBar share={completion / 100} label={t('plan.title')} color="gold" track="veil" />
         <Text variant="label" color="onDark">

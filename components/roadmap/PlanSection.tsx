@@ -46,7 +46,7 @@ export function PlanSection({ kind, items: all, catalog, onOpen }: Props) {
           emblem={'part' in item ? PART_EMBLEMS[item.part] : EMBLEMS[item.kind]}
           title={'part' in item ? partTitle(item.part) : local(item.title)}
           facts={reasonFor(item, catalog, t)}
-          status={tick(item.stepsDone, item.steps)}
+          status={{ ...tick(item.stepsDone, item.steps), label: `${item.stepsDone}/${item.steps}` }}
           onPress={() => onOpen(item)}
         />
       ))}

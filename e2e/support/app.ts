@@ -75,7 +75,64 @@ export class App {
     const email = newEmail();
     const learner = await seedLearner(TEST_STACK, email, story);
     await this.signIn(email);
-    return Object.assign(learner, { email });
+    return learner;
+  }
+
+  async signOut() {
+    await this.openTab('Account');
+    await this.tap('Sign out');
+    await this.confirm('Sign out');
+    await expect(this.heading('Welcome')).toBeVisible();
+  }
+
+  async saveTarget(typed) {
+    await this.page.getByLabel('Target score').fill(typed);
+    await this.tap('Save');
+  }
+
+  /** The operations that the page calls from now on. */
+  recordCalls() {
+    const calls = [];
+    this.page.on('request', (request) => {
+      if (request.url().endsWith('/api')) calls.push(request.postDataJSON().data.op);
+    });
+    return calls;
+  }
+
+  setInBackground(hidden) {
+    return this.page.evaluate(
+      (value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      hidden ? 'hidden' : 'visible',
+    );
+  }
+
+  /** From the next page load, `sound` tells what the browser is really playing. */
+  listen() {
+    return this.page.addInitScript(() => {
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function () {
+        window.sounding = this;
+        return play.call(this);
+      };
+    });
+  }
+
+  sound() {
+    return this.page.evaluate(
+      () =>
+        window.sounding && {
+          position: window.sounding.currentTime,
+          speed: window.sounding.playbackRate,
+        },
+    );
+  }
+
+  clipUnderWay() {
+    const bar = this.page.getByRole('progressbar', { name: 'Audio position' });
+    return expect(bar).toHaveAttribute('aria-valuenow', /^[1-9]/);
   }
 
   get questions() {

@@ -6,6 +6,8 @@ export { NEW_ROADMAP, newEmail } from './app';
 
 export const API = '**/asia-southeast1/api';
 
+export const MEDIA = '**/media/*';
+
 export const test = base.extend<{
   app: App;
   anotherDevice: () => Promise<App>;

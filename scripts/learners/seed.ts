@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { DAY, HOUR } from '@/domain/calendar';
 import { inChunks } from '@/domain/lists';
+import { firestoreDatabase } from '@/functions/src/database';
 import { addressOf, type Stack } from '../stack/stack';
 import { memoryServer } from './memoryServer';
 import type { Story } from './stories';
@@ -42,5 +43,14 @@ export async function seedLearner(stack: Stack, email: string, story: Story) {
     for (const [path, fields] of documents) batch.set(firestore.doc(path), fields);
     await batch.commit();
   }
-  return learner;
+  const live = { ...server, database: firestoreDatabase(firestore) };
+  return Object.assign(learner, {
+    email,
+    /** Reads the state that the emulators hold now. */
+    async reload() {
+      const now = new VirtualLearner(live, uid, Date.now());
+      await now.openApp();
+      learner.state = now.state;
+    },
+  });
 }

@@ -10,7 +10,7 @@ import { MINUTE } from '@/domain/calendar';
 import { questionsOf } from '@/domain/content';
 import { todaysTasks } from '@/domain/dailyTasks';
 import type { Learner } from '@/domain/learner';
-import type { Paper, TestChoice } from '@/domain/paper';
+import { sizeOfTest, type Paper, type TestChoice } from '@/domain/paper';
 import { planItems } from '@/domain/planProgress';
 import { activeMilestone } from '@/domain/roadmap';
 import type { LearnerState } from '@/domain/state';
@@ -60,7 +60,7 @@ export class VirtualLearner implements Learner {
   /** Lets the minutes pass as study time, and syncs them with the given events. */
   spend(minutes: number, actions: object[] = []) {
     const from = this.now;
-    this.now += minutes * MINUTE;
+    this.now += Math.round(minutes * MINUTE);
     const events = [...actions, { type: 'timeStudied', from, to: this.now }];
     return this.call('sync', {
       changeId: randomUUID(),
@@ -96,7 +96,7 @@ export class VirtualLearner implements Learner {
 
   async sit(test: TestChoice, isRight = FLAWLESS) {
     const paper = await this.call('startTest', test);
-    await this.spend(1);
+    await this.spend(sizeOfTest(test).minutes);
     const answers = this.answersFor(paper, isRight);
     return this.call('submitTest', { attemptId: paper.attemptId, answers, finishedAt: this.now });
   }
