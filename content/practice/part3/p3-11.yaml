@@ -128,7 +128,7 @@ groups:
             Họ chọn "the one beside the food court" (gian cạnh khu ăn uống), theo bảng là gian 118. Gian 104 ở lối vào mà họ từng thuê không có vòi nước; gian 205 và 231 cũng vậy.
       - id: p3-11-09
         prompt: Why is the woman not worried about a cost?
-        options: [The organizers offer a discount., Blender sales have been strong., A hotel has lowered its rates., No lodging will be needed.]
+        options: [The organizers offer a discount., Recent sales have been strong., A hotel has lowered its rates., No lodging will be needed.]
         answer: D
         skill: detail
         difficulty: medium
@@ -137,4 +137,4 @@ groups:
           en: >-
             They save on hotels because they "can drive home every night", so they need no rooms at all; no hotel has cut its rates. Neither a discount from the organizers nor sales figures come up.
           vi: >-
-            Họ đỡ tiền khách sạn vì "can drive home every night" (tối nào cũng lái xe về nhà được), tức là không cần chỗ trọ (lodging), chứ không phải khách sạn giảm giá. Ưu đãi của ban tổ chức và doanh số máy xay đều không được nhắc tới.
+            Họ đỡ tiền khách sạn vì "can drive home every night" (tối nào cũng lái xe về nhà được), tức là không cần chỗ trọ (lodging), chứ không phải khách sạn giảm giá. Ưu đãi của ban tổ chức và doanh số gần đây đều không được nhắc tới.

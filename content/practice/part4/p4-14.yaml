@@ -24,17 +24,17 @@ groups:
           vi: >-
             Đây là bữa tiệc của lễ trao giải "Small Business Awards". Nhà hàng chỉ là nơi tổ chức lần đầu; khách được phục vụ món ăn chứ không học nấu; và không ai nghỉ hưu.
       - id: p4-14-02
-        prompt: What is different about this year's event?
-        options: [It is being held in a restaurant., Only local firms could take part., The meal will be served at the end., The public made a decision.]
+        prompt: What change does the speaker mention?
+        options: [The event has moved to a restaurant., Only local ingredients are being used., The meal will be served at the end., The public has been given a say.]
         answer: D
         skill: detail
         difficulty: hard
         evidence: ['In the past, a panel of judges picked our winners. This year, for the first time, we left it to local residents']
         explanation:
           en: >-
-            In "we left it to local residents", "it" is picking the winners, so the public decided. "Local" describes the voters rather than a new rule for firms. A restaurant is where the dinner began ten years ago, and the meal comes before the results, not at the end.
+            In "we left it to local residents", "it" is picking the winners, so the public has had a say. "Local" describes the voters, not the ingredients. A restaurant is where the dinner began ten years ago, and the meal comes before the results, not at the end.
           vi: >-
-            Trong "we left it to local residents" (giao cho người dân địa phương), "it" là việc chọn người thắng giải, tức công chúng là người quyết định. "Local" nói về người bình chọn, không phải điều kiện dự giải mới. Nhà hàng là nơi tổ chức mười năm trước, còn bữa ăn diễn ra trước phần công bố kết quả chứ không phải cuối buổi.
+            Trong "we left it to local residents" (giao cho người dân địa phương), "it" là việc chọn người thắng giải, tức công chúng được tham gia quyết định ("given a say"). "Local" nói về người bình chọn, không phải nguyên liệu nấu ăn. Nhà hàng là nơi tổ chức mười năm trước, còn bữa ăn diễn ra trước phần công bố kết quả chứ không phải cuối buổi.
       - id: p4-14-03
         prompt: Look at the graphic. Which cards should be held up now?
         options: [The red cards, The blue cards, The yellow cards, The white cards]

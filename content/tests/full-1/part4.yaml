@@ -486,7 +486,7 @@ groups:
           - before we begin, please come up and take an apron and a pair of gloves
         explanation:
           en: >-
-            "An apron and a pair of gloves" are protective clothing, to be taken "before we begin". The containers already have holes, the tomatoes are for planting, and nobody is asked to carry soil.
+            "An apron and a pair of gloves" are protective clothing, to be taken "before we begin". The boxes already have holes, the tomatoes are for planting, and nobody is asked to carry soil.
           vi: >-
             "An apron and a pair of gloves" (tạp dề và găng tay) là đồ bảo hộ, cần lấy trước khi bắt đầu. Chậu đã có sẵn lỗ, cà chua để trồng chứ không để nếm, và không ai được nhờ khiêng đất.
   - script:

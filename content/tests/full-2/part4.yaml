@@ -261,8 +261,8 @@ groups:
         prompt: What are the listeners asked to do today?
         options:
           - Collect new phones
-          - Take their vans for repairs
-          - Call customers before arriving
+          - Inspect some repairs
+          - Empty their lockers
           - Update some software
         answer: D
         skill: detail
@@ -271,9 +271,9 @@ groups:
           - that only works with the latest version of our app. Please download it before you go home tonight.
         explanation:
           en: >-
-            Downloading "the latest version of our app" is updating software. They will use the phones that they have, to open lockers and not to call customers. The repairs were to a bridge.
+            Downloading "the latest version of our app" is updating software. They will use the phones that they already have. The bridge repairs only explain last month's delays, and the lockers will not be installed until next week.
           vi: >-
-            Tải "the latest version of our app" tức là cập nhật phần mềm. Họ dùng điện thoại sẵn có, và dùng để mở tủ chứ không phải gọi khách. Thứ được sửa là cây cầu, không phải xe.
+            Tải "the latest version of our app" tức là cập nhật phần mềm. Họ dùng điện thoại sẵn có chứ không nhận máy mới. Việc sửa cầu chỉ là lý do giao trễ tháng trước, không ai phải đi kiểm tra; còn tủ nhận hàng thì tuần sau mới lắp nên chưa có gì để dọn.
   - script:
       - man: Welcome to your first day at Wolcott Shoes. Over the next year, you'll learn every stage of making a pair by hand, but everyone begins here in the cutting room. Before you cut anything, stretch the leather under this lamp and circle any scratches with chalk. A mark that you can barely see now will be obvious once the shoe is polished. Now, you may have noticed how quickly Yvette is working over there. Please remember, she's been here for thirty years. All I want from you this month is accuracy. You'll each find a box of leftover pieces under your bench, so let's take those out and practice.
     questions:
