@@ -76,11 +76,7 @@ test('acceptance 05: six words unlock the mid-topic quiz', async ({ app, page })
   await expect(app.text('1/6')).toBeVisible();
 });
 
-test('acceptance 06: a family example plays, or says that it cannot', async ({
-  app,
-  page,
-  context,
-}) => {
+test('acceptance 06: a family example plays, or says that it cannot', async ({ app, page }) => {
   const [first, second] = topic.words;
   await app.signInAs();
   await app.listen();
@@ -88,7 +84,7 @@ test('acceptance 06: a family example plays, or says that it cannot', async ({
   await app.tap(`Play the example of ${first.family[0].form}`);
   await expect.poll(async () => (await app.sound())?.position).toBeGreaterThan(0.5);
 
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.tap('Next word');
   await app.tap(`Play the example of ${second.family[0].form}`);
   await expect(app.text('Audio unavailable')).toBeVisible();
@@ -174,18 +170,14 @@ test('acceptance 10: renewing adds the period and 8 idle days', async ({ app }) 
   expect(expiryOf(learner.state.summary)).toBe(expiry + 38 * DAY);
 });
 
-test('acceptance 11: offline answers reach another device', async ({
-  app,
-  context,
-  anotherDevice,
-}) => {
+test('acceptance 11: offline answers reach another device', async ({ app, anotherDevice }) => {
   const { email } = await app.signInAs();
   await app.tap('Continue');
   await app.questions.waitFor();
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.finishRun((number) => number <= 7);
   await expect(app.button('Offline, 10 answers waiting to sync')).toBeVisible();
-  await context.setOffline(false);
+  await app.setOffline(false);
   await expect(app.button('Synced')).toBeVisible();
 
   const other = await anotherDevice();

@@ -62,40 +62,36 @@ test('leaving asks first, and after 24 hours the attempt starts again', async ({
   await app.confirm('Leave for now');
   await expect(app.button('Resume')).toBeVisible();
   await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await app.setOffline(true);
   await page.clock.fastForward('25:00:00');
   await expect(app.text('unfinished for over 24 hours')).toBeVisible();
   await expect(app.button('Start')).toBeVisible();
 });
 
-test('time that runs out offline is scored once on reconnecting', async ({
-  app,
-  page,
-  context,
-}) => {
+test('time that runs out offline is scored once on reconnecting', async ({ app, page }) => {
   await page.clock.install();
   const learner = await startPlacement(app);
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.answerAll(() => true, 21);
   await page.clock.fastForward('20:00');
   await expect(app.heading('Your test is saved')).toBeVisible();
-  await context.setOffline(false);
+  await app.setOffline(false);
   await expect(app.text('19 questions were left blank')).toBeVisible();
   await learner.reload();
   expect(learner.state.questions.tests).toHaveLength(1);
 });
 
-test('a test does not start offline, nor without all its media', async ({ app, page, context }) => {
+test('a test does not start offline, nor without all its media', async ({ app, page }) => {
   await app.signUp();
   await page.route(MEDIA, (route) =>
     route.fulfill({ contentType: 'text/html', body: 'Sign in to the hotspot' }),
   );
   await app.tap('Start');
   await expect(page.getByRole('alert')).toContainText('could not be loaded');
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.tap('Start');
   await expect(page.getByRole('alert')).toContainText('You are offline.');
-  await context.setOffline(false);
+  await app.setOffline(false);
   await page.unroute(MEDIA);
   await app.tap('Start');
   await app.clipUnderWay();

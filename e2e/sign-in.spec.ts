@@ -6,7 +6,6 @@ import { API, expect, newEmail, test } from './support';
 test('the form names each fault beside its field, and keeps what was typed', async ({
   app,
   page,
-  context,
 }) => {
   await page.goto('/');
   await app.fillCredentials('lan@example', '1234567');
@@ -20,7 +19,7 @@ test('the form names each fault beside its field, and keeps what was typed', asy
   await app.fillCredentials(email);
   await app.tap('Sign in');
   await expect(page.getByRole('alert')).toContainText('The e-mail or password is wrong.');
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.tap('Sign in');
   await expect(page.getByRole('alert')).toContainText('You are offline.');
   await expect(page.getByLabel('E-mail')).toHaveValue(email);

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Renewal } from '@/domain/api';
 import { Failure } from '@/domain/failure';
@@ -11,6 +11,7 @@ import {
   type PurchaseOutcome,
 } from '@/services/subscriptions';
 import { deviceStorage } from '@/stores/device';
+import { useAction } from './useAction';
 import { useLearner } from './useLearner';
 import { useSession } from './useSession';
 
@@ -56,7 +57,7 @@ export function useRenewal() {
   return {
     products: useQuery({ queryKey: ['products', products], queryFn: store.listProducts }),
     /** Buys a product or, given none, restores. */
-    order: useMutation({ mutationFn: (id: string | null) => (id ? buy(id) : restore()) }),
+    order: useAction((id: string | null) => (id ? buy(id) : restore())),
     testControls: emulators && {
       values: PURCHASE_OUTCOMES,
       selected: outcome,
@@ -79,10 +80,9 @@ export function usePoints() {
       },
       getNextPageParam: (page) => (page.at(-1)?.number ?? 1) - 1 || null,
     }),
-    redeem: useMutation({
-      // Named after the balance that it spends, so a retry or a second device cannot spend twice.
-      mutationFn: (days: number) =>
-        link.decide('redeem', { changeId: `${ledgerLength}-${days}`, days }),
-    }),
+    // Named after the balance that it spends, so a retry or a second device cannot spend twice.
+    redeem: useAction((days: number) =>
+      link.decide('redeem', { changeId: `${ledgerLength}-${days}`, days }),
+    ),
   };
 }

@@ -1,9 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { Content, ContentByKind, ContentKind, ContentRef } from '@/domain/api';
 import { contentAhead, mediaOf } from '@/domain/downloads';
 import { Failure } from '@/domain/failure';
 import { mediaStore } from '@/services/media';
+import { useAction } from './useAction';
 import { useOnline } from './usePresence';
 import { useSession } from './useSession';
 
@@ -41,13 +42,11 @@ export function usePrefetchWork(studying: boolean) {
 export function useDownload() {
   const { content } = useSession();
   const [share, setShare] = useState(0);
-  const download = useMutation({
-    async mutationFn(refs: ContentRef[]) {
-      setShare(0);
-      const { items, kept } = await content.gather(refs);
-      if (!(await kept)) throw new Failure('storage-full');
-      await mediaStore.prefetch(items.flatMap(mediaOf), setShare);
-    },
+  const download = useAction(async (refs: ContentRef[]) => {
+    setShare(0);
+    const { items, kept } = await content.gather(refs);
+    if (!(await kept)) throw new Failure('storage-full');
+    await mediaStore.prefetch(items.flatMap(mediaOf), setShare);
   });
   return { ...download, share };
 }

@@ -1,14 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
+import { useAction } from './useAction';
 import { useSession } from './useSession';
 
 export function useSkipPlacement() {
   const { link } = useSession();
-  return useMutation({ mutationFn: () => link.decide('skipPlacement', null) });
+  return useAction(() => link.decide('skipPlacement', null));
 }
 
 export function useSetTarget() {
   const { link, newId } = useSession();
-  return useMutation({
-    mutationFn: (target: number) => link.decide('setTarget', { changeId: newId(), target }),
-  });
+  return useAction((target: number) => link.decide('setTarget', { changeId: newId(), target }));
 }

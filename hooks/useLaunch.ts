@@ -10,8 +10,6 @@ import { i18n } from '@/locales';
 import { missingSettings } from '@/services/settings';
 import { deviceStore, restoreDevice } from '@/stores/device';
 
-void SplashScreen.preventAutoHideAsync();
-
 export function useLaunch() {
   const { restored, account, language } = useStore(deviceStore);
   const [fontsLoaded, fontError] = useFonts({

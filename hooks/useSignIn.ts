@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Language } from '@/domain/content';
 import type { Credentials } from '@/domain/credentials';
 import { i18n } from '@/locales';
 import { authService } from '@/services/backend';
 import { googleSignIn } from '@/services/settings';
 import { remember, watchAccount } from '@/stores/device';
+import { useAction } from './useAction';
 
 export type SignInMode = 'signIn' | 'signUp' | 'reset';
 type Request = { way: 'google' } | ({ way: SignInMode } & Credentials);
@@ -16,7 +16,7 @@ function send(request: Request) {
 }
 
 export const useSignIn = () => ({
-  attempt: useMutation({ mutationFn: send, onSuccess: watchAccount }),
+  attempt: useAction((request: Request) => send(request).then(watchAccount)),
   google: googleSignIn,
   chooseLanguage: (language: Language) => remember({ language }),
 });

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { resumableAttemptId } from '@/domain/attempts';
@@ -6,6 +6,7 @@ import { mediaOfGroups } from '@/domain/downloads';
 import { hasExpired, slotOf, type TestChoice } from '@/domain/paper';
 import { mediaStore } from '@/services/media';
 import type { OpenTest } from '@/stores/sittings';
+import { useAction } from './useAction';
 import { useLearner } from './useLearner';
 import { useSession } from './useSession';
 
@@ -20,16 +21,14 @@ export function useTestStart(test: TestChoice) {
   const frozen = useStore(sittings.store, () => Boolean(inSlot()?.sitting.finishedAt));
   const goesOn = frozen || paper?.attemptId === resumableAttemptId(learner, test);
 
-  const start = useMutation({
-    async mutationFn() {
-      setShare(0);
-      const given = await link.decide('startTest', test);
-      const groups = given.sections.flatMap((section) => section.groups);
-      // Before the clock starts, so that a missing clip never turns into guesses.
-      await mediaStore.prefetch(mediaOfGroups(groups), setShare);
-      await sittings.begin(given);
-      return given.attemptId;
-    },
+  const start = useAction(async () => {
+    setShare(0);
+    const given = await link.decide('startTest', test);
+    const groups = given.sections.flatMap((section) => section.groups);
+    // Before the clock starts, so that a missing clip never turns into guesses.
+    await mediaStore.prefetch(mediaOfGroups(groups), setShare);
+    await sittings.begin(given);
+    return given.attemptId;
   });
 
   return {

@@ -23,9 +23,7 @@ export function SignInScreen() {
   const { control, handleSubmit, clearErrors, setFocus } = useForm<Credentials>({
     defaultValues: { email: '', password: '' },
   });
-  const submit = handleSubmit(
-    (typed) => attempt.isPending || attempt.mutate({ way: mode, ...typed }),
-  );
+  const submit = handleSubmit((typed) => attempt.mutate({ way: mode, ...typed }));
   const busyWith = attempt.isPending ? attempt.variables.way : null;
 
   function switchTo(next: SignInMode) {

@@ -32,9 +32,7 @@ export function TargetScreen() {
     ? []
     : milestoneRanges(level, Number(typed), passedMilestones(state).length);
 
-  const submit = handleSubmit(
-    () => save.isPending || save.mutate(Number(typed), { onSuccess: () => startOver() }),
-  );
+  const submit = handleSubmit(() => save.mutate(Number(typed), { onSuccess: () => startOver() }));
 
   function faultOf(text: string) {
     const fault = typedTargetFault(text, level);

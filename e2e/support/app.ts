@@ -99,6 +99,11 @@ export class App {
     return calls;
   }
 
+  async setOffline(offline) {
+    await this.page.context().setOffline(offline);
+    await expect.poll(() => this.page.evaluate(() => navigator.onLine)).toBe(!offline);
+  }
+
   setInBackground(hidden) {
     return this.page.evaluate(
       (value) => {

@@ -1,10 +1,6 @@
 import { ResponseType } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { promptGoogle } from './prompt';
-
-// In the pop-up, this hands Google's answer to the page that opened it.
-maybeCompleteAuthSession();
 
 /** Google trades a web client's code only for a secret, so the web asks for the token itself. */
 export async function idTokenFor(clientId: string) {
