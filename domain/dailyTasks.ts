@@ -111,6 +111,8 @@ function reviewTasks(learner: Learner, day: Day, reviewed: DayTasks['reviewed'])
 function fill(tasks: Task[], minutes: number) {
   let used = 0;
   const firstOver = tasks.findIndex((task, index) => {
+    // Longer than most days, the checkpoint stands beside the day's work until the learner has time.
+    if (task.kind === 'checkpoint') return false;
     used += task.minutes;
     return index > 0 && used - task.minutes / 2 > minutes;
   });
