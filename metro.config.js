@@ -9,9 +9,12 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-// A module runs when it is first used, not at launch.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+// The HTML renderer imports all 331 of Ramda's modules for the sake of one.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name === 'ramda' ? require.resolve('./scripts/ramda-subset') : name,
+    platform,
+  );
 
 module.exports = config;

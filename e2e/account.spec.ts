@@ -94,7 +94,7 @@ test('the chosen language follows the learner to another device', async ({
 }) => {
   const { email } = await app.signInAs();
   await app.openTab('Account');
-  const saved = page.waitForResponse(/:commit/);
+  const saved = page.waitForResponse(/settings\/preferences/);
   await page.getByRole('radio', { name: 'Tiếng Việt' }).click();
   await expect(app.heading('Tài khoản')).toBeVisible();
   await saved;

@@ -1,8 +1,6 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { expiryDay, hasAccess } from '@/domain/access';
 import { isoDateOf, type Day } from '@/domain/calendar';
 import { findSubtopic, type Catalog } from '@/domain/catalog';
@@ -14,10 +12,14 @@ import { i18n } from '.';
 
 export type Wording = ReturnType<typeof wordingIn>;
 
-function wordingIn(language: Language, t: TFunction) {
+function wordingIn(language: Language) {
+  const t = i18n.getFixedT(language);
   const local = (text: Localized) => text[language];
-  const date = (day: Day, pattern: 'full' | 'short' | 'month' = 'full') =>
-    format(parseISO(isoDateOf(day)), t(`format.${pattern}`));
+  function date(day: Day, pattern: 'full' | 'short' | 'month' = 'full') {
+    const value = parseISO(isoDateOf(day));
+    const month = t('format.months').split(' ')[value.getMonth()];
+    return lightFormat(value, t(`format.${pattern}`, { month }));
+  }
   return {
     t,
     language,
@@ -37,12 +39,16 @@ function wordingIn(language: Language, t: TFunction) {
   };
 }
 
-/** Every way in which the app words something, in the learner's language. */
-export function useText() {
-  const { t } = useTranslation(undefined, { i18n });
-  const language = i18n.language as Language;
-  return useMemo(() => wordingIn(language, t), [language, t]);
+const WORDINGS = { en: wordingIn('en'), vi: wordingIn('vi') };
+
+function onLanguageChange(listener: () => void) {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
 }
+
+/** Every way in which the app words something, in the learner's language. */
+export const useText = () =>
+  useSyncExternalStore(onLanguageChange, () => WORDINGS[i18n.language as Language]);
 
 /** `7:05` */
 export function clockText(seconds: number) {

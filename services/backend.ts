@@ -33,7 +33,5 @@ export const authService = {
 
 export const callApi: CallApi = async (request) => (await whenOnline(firebase)).callApi(request);
 
-export async function uploadPreferences(accountId: string, choices: Partial<Preferences>) {
-  const sdk = await whenOnline(() => import('./firebase/preferences'));
-  await sdk.uploadPreferences(accountId, choices);
-}
+export const uploadPreferences = async (accountId: string, choices: Partial<Preferences>) =>
+  (await whenOnline(firebase)).uploadPreferences(accountId, choices);

@@ -33,7 +33,7 @@ jest.mock('../node_modules/expo-asset/build/ExpoAsset', () => ({
   downloadAsync: async (url, hash, type) => `file:///bundled/${hash}.${type}`,
 }));
 
-jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
+jest.mock('react-native-gesture-handler/src/RNGestureHandlerModule', () => ({ install() {} }));
 
 jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context'),

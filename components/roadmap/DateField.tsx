@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
@@ -24,7 +24,7 @@ export function DateField({ label, value, min, max, onChange }: DateFieldProps) 
     value: parseISO(value ?? min),
     minimumDate: parseISO(min),
     maximumDate: parseISO(max),
-    onValueChange: (_: unknown, picked: Date) => onChange(format(picked, 'yyyy-MM-dd')),
+    onValueChange: (_: unknown, picked: Date) => onChange(lightFormat(picked, 'yyyy-MM-dd')),
   };
   // Drawn as a component, Android's dialog would jump back to `value` at each redraw.
   const pick = () =>

@@ -1,1 +1,1 @@
-export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
+export { default as GestureRoot } from 'react-native-gesture-handler/src/components/GestureHandlerRootView';

@@ -8,13 +8,13 @@ import { FUNCTIONS_REGION, type ApiReply, type ApiRequest, type Operation } from
 import { Refusal, REFUSAL_REASONS } from '@/domain/refusal';
 import { Failure } from '@/domain/failure';
 import { emulators } from '../settings';
-import { app, assertSignedInAs } from './app';
+import { app, signedInUser } from './app';
 
 const functions = getFunctions(app, FUNCTIONS_REGION);
 if (emulators) connectFunctionsEmulator(functions, emulators.host, emulators.functions);
 
 export async function callApi<Op extends Operation>(request: ApiRequest<Op>) {
-  await assertSignedInAs(request.accountId);
+  await signedInUser(request.accountId);
   try {
     return (await httpsCallable<ApiRequest<Op>, ApiReply<Op>>(functions, 'api')(request)).data;
   } catch (error) {

@@ -14,7 +14,8 @@ if (emulators) {
 }
 
 /** Keeps one learner's data from leaving under the token of the next. */
-export async function assertSignedInAs(accountId: string) {
+export async function signedInUser(accountId: string) {
   await auth.authStateReady();
   if (auth.currentUser?.uid !== accountId) throw new Refusal('signed-out');
+  return auth.currentUser;
 }
