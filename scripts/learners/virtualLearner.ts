@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   TEST_STORE,
   type ApiReply,
+  type ApiRequest,
   type InputOf,
   type Operation,
   type Revisions,
@@ -35,10 +36,13 @@ export class VirtualLearner implements Learner {
     return this.server.library.catalog;
   }
 
+  send(data: ApiRequest) {
+    return handleRequest(this.server, { uid: this.uid, now: this.now, data });
+  }
+
   async call<Op extends Operation>(op: Op, input: InputOf<Op>) {
-    const { server, uid, now, known } = this;
-    const data = { op, input, accountId: uid, known };
-    const { output, update } = (await handleRequest(server, { uid, now, data })) as ApiReply<Op>;
+    const { uid: accountId, known } = this;
+    const { output, update } = (await this.send({ op, input, accountId, known })) as ApiReply<Op>;
     this.state = { ...this.state, ...update?.documents };
     this.known = update?.revisions ?? known;
     return output;

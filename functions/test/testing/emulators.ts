@@ -16,10 +16,10 @@ async function post(url, body, headers = {}) {
 }
 
 /** Answers `{ result }` or `{ error }`, as the callable protocol does. */
-export const callApi = ({ uid, idToken }, op, input) =>
+export const callApi = ({ uid, idToken }, op, input, known = {}) =>
   post(
     functionUrl('api'),
-    { data: { op, input, accountId: uid, known: {} } },
+    { data: { op, input, accountId: uid, known } },
     idToken && { Authorization: `Bearer ${idToken}` },
   );
 
