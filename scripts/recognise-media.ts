@@ -1,62 +1,41 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { allGroups, allWords } from './content/checks/check';
 import { runCommand } from './content/command';
 import { compileCourse } from './content/compile';
 import { formatPlace } from './content/fault';
-import { CACHE_DIR, CONTENT_DIR, MEDIA_OUTPUT, scopeOf } from './content/paths';
+import { CONTENT_DIR, MEDIA_OUTPUT, scopeOf } from './content/paths';
 import { wordErrorRate } from './media/error-rate';
-import { ffmpeg, inScratchFolder, mapWithProgress, runTool } from './media/tools';
+import { recognise } from './media/recogniser';
 
-const FOLDER = join(CACHE_DIR, 'recognised');
 /** The error rate above which a clip is listed. One slip weighs more in a short clip. */
-const OUTLIER = { headwords: 0.5, examples: 0.35, questions: 0.25 };
-
-/** A clip's name changes with its source, so a cached result never goes stale. */
-async function recognise(name: string) {
-  const cached = join(FOLDER, `${name}.txt`);
-  if (existsSync(cached)) return readFile(cached, 'utf8');
-  return inScratchFolder(async (folder) => {
-    const wav = join(folder, 'clip.wav');
-    // The recogniser misjudges its noise floor on digital silence, hence the dither.
-    const af =
-      'adelay=300,apad=pad_dur=0.3,aresample=16000:osf=s16:dither_method=triangular:dither_scale=8';
-    await ffmpeg([join(MEDIA_OUTPUT.dir, name)], { af }, wav);
-    const output = await runTool('pocketsphinx_continuous', [
-      '-infile',
-      wav,
-      '-logfn',
-      `${wav}.log`,
-    ]);
-    const heard = output.replace(/\s+/g, ' ').trim();
-    await writeFile(cached, heard);
-    return heard;
-  });
-}
+const OUTLIER = { Headwords: 0.5, Examples: 0.4, 'Parts 1 and 2': 0.35, 'Parts 3 and 4': 0.2 };
+type Kind = keyof typeof OUTLIER;
 
 const percent = (share: number) => `${(share * 100).toFixed(1)}%`;
 
 runCommand(async () => {
   const inScope = scopeOf(process.argv.slice(2));
-  const { media, placeOf } = compileCourse(CONTENT_DIR);
+  const { course, media, placeOf } = compileCourse(CONTENT_DIR);
+  const kinds = new Map<string | undefined, Kind>();
+  for (const { audio } of allWords(course)) kinds.set(audio, 'Headwords');
+  for (const { audio, part } of allGroups(course)) {
+    kinds.set(audio, part <= 2 ? 'Parts 1 and 2' : 'Parts 3 and 4');
+  }
+
   const clips = [...media].flatMap(([name, source]) => {
     if (source.kind !== 'speech' || !inScope(placeOf(source))) return [];
     const meant = source.lines.map(({ text }) => text).join(' ');
-    const sentences = source.lines.length > 2 ? 'questions' : 'examples';
-    return {
-      name,
-      meant,
-      place: placeOf(source),
-      kind: meant === source.headword?.word ? 'headwords' : sentences,
-    };
+    return { name, meant, place: placeOf(source), kind: kinds.get(name) ?? 'Examples' };
   });
   const built = clips.filter(({ name }) => existsSync(join(MEDIA_OUTPUT.dir, name)));
   if (built.length < clips.length)
     console.log(`Not built yet: ${clips.length - built.length} clips`);
 
-  await mkdir(FOLDER, { recursive: true });
-  const results = await mapWithProgress(built, async (clip) => {
-    const heard = await recognise(clip.name);
+  const names = built.map(({ name }) => name);
+  const transcripts = await recognise(MEDIA_OUTPUT.dir, names);
+  const results = built.map((clip) => {
+    const heard = transcripts.get(clip.name) ?? '';
     return { ...clip, heard, rate: wordErrorRate(clip.meant, heard) };
   });
 

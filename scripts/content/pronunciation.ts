@@ -2,7 +2,7 @@ import { dictionary } from 'cmu-pronouncing-dictionary';
 import { ipaPhonemes, isVowel } from './phonemes';
 import { toAscii } from './text';
 
-function dictionaryEntries(word: string): string[][] {
+export function dictionaryEntries(word: string): string[][] {
   return ['', '(1)', '(2)', '(3)', '(4)']
     .flatMap((variant) => dictionary[toAscii(word) + variant] ?? [])
     .filter((entry) => typeof entry === 'string')

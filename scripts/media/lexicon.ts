@@ -10,6 +10,8 @@ export const MISREAD = new Map(
     concrete: 'k aa1 n k r iy0 t',
     convert: 'k ah0 n v er1 t',
     coordinate: 'k ow0 ao1 r d ah0 n ey2 t',
+    costume: 'k aa1 s t uw0 m',
+    costumes: 'k aa1 s t uw0 m z',
     courteously: 'k er1 t iy0 ah0 s l iy0',
     defect: 'd iy1 f eh0 k t',
     defects: 'd iy1 f eh0 k t s',

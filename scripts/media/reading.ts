@@ -6,9 +6,9 @@ export type Say = Record<string, string>;
 const TITLES = { 'Mr.': 'Mister', 'Mrs.': 'Missus', 'Ms.': 'Miz', 'Dr.': 'Doctor' };
 
 const BEFORE_VERB =
-  /^(to|please|i|you|we|they|will|would|can|cannot|could|should|must|may|might|not|let's|.+'ll|.+n't)$/;
+  /(^| )(to|please|i|you|we|they|will|would|can|cannot|could|should|must|may|might|not|let's|\w+'ll|\w+n't)$/;
 const BEFORE_NOUN =
-  /^(an?|the|no|any|its|our|your|their|in|for|of|after|before|each|make|price|rent|pay|salary|percent|personal|daily|heavy|energy|water|sharp|slight|steady)$/;
+  /(^| )(an?|the|no|any|its|our|your|their|in|for|of|after|before|(after|before) each|make|price|rent|pay|salary|percent|personal|daily|heavy|energy|water|sharp|slight|steady)$/;
 
 /** Spells out titles, whose full stops would end a sentence, and makes a dash a pause. */
 export const speakable = (text: string) =>
@@ -22,7 +22,7 @@ export const speakable = (text: string) =>
 export function phonemesFor(sentence: string, say: Say): Say {
   const own = new Map(Object.entries(say));
   const entries = spokenWords(sentence).flatMap((word, index, words) => {
-    const before = words[index - 1] ?? '';
+    const before = words.slice(0, index).join(' ');
     const isVerb = USUALLY_VERBS.includes(word)
       ? !BEFORE_NOUN.test(before)
       : BEFORE_VERB.test(before);

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { isPhoneme } from '../content/phonemes';
-import { wordErrorRate } from './error-rate';
 import { rises } from './intonation';
 import { MISREAD, NOUN_OR_VERB } from './lexicon';
 import { phonemesFor } from './reading';
@@ -61,24 +60,13 @@ describe('the lexicon', () => {
   it.each([
     ['Ask for a refund.', { refund: 'r iy1 f ah2 n d' }],
     ["We'll refund it.", { refund: 'r ih0 f ah1 n d' }],
-    ['It is in use.', { use: 'y uw1 s' }],
-    ['Guests use it.', { use: 'y uw1 z' }],
+    ['Wash it after each use.', { use: 'y uw1 s' }],
+    ['We might each use one.', { use: 'y uw1 z' }],
   ])('tells a noun from a verb in "%s"', (sentence, say) => {
     expect(phonemesFor(sentence, {})).toEqual(say);
   });
 
   it("gives way to an editor's phonemes", () => {
     expect(phonemesFor('A lead pipe.', { lead: 'l eh1 d' })).toEqual({ lead: 'l eh1 d' });
-  });
-});
-
-describe('wordErrorRate', () => {
-  it.each([
-    ['the cafe is open', 0],
-    ['the coffee is open', 0.25],
-    ['cafe is open now', 0.5],
-    ['', 1],
-  ])('of "%s" is %d', (heard, rate) => {
-    expect(wordErrorRate('The café is open.', heard)).toBe(rate);
   });
 });

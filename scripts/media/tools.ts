@@ -11,7 +11,7 @@ const DEBIAN_PACKAGES = {
   ffmpeg: 'ffmpeg',
   'RHVoice-test': 'rhvoice rhvoice-english',
   praat_nogui: 'praat',
-  pocketsphinx_continuous: 'pocketsphinx pocketsphinx-en-us',
+  pocketsphinx_batch: 'pocketsphinx pocketsphinx-en-us',
 };
 
 export async function runTool(tool: keyof typeof DEBIAN_PACKAGES, args: (string | number)[]) {
