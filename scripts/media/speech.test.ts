@@ -31,6 +31,10 @@ describe('a clip', () => {
     expect(ssmlOf(headwordSpeech({ word: 'export', ipa }))).toContain(`ph="${phonemes}"`);
   });
 
+  it('gives the engine a Vietnamese name without its accents', () => {
+    expect(ssmlOf(exampleSpeech('Hương is in Đà Nẵng.'))).toContain('Huong is in Da Nang.');
+  });
+
   it('passes no markup from its text to the engine', () => {
     expect(ssmlOf(exampleSpeech('Stop <break/> & go')).match(/[<&]/g)).toEqual(['<', '<']);
   });

@@ -19,6 +19,10 @@ function headwordPhonemes({ word, ipa }: Headword) {
 /** RHVoice writes schwa as `ax`, and knows no secondary stress. */
 const forEngine = (phonemes: string) => phonemes.replaceAll('ah0', 'ax').replaceAll('2', '0');
 
+/** The engine spells out, letter by letter, a word with accents that English lacks. */
+const unaccented = (word: string) =>
+  word.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('đ', 'd').replaceAll('Đ', 'D');
+
 export function toSsml({ text, say }: Utterance, headword?: Headword) {
   const phonemes = new Map([
     ...(headword ? headwordPhonemes(headword) : []),
@@ -29,7 +33,8 @@ export function toSsml({ text, say }: Utterance, headword?: Headword) {
     .replace(/[-<>&]/g, ' ')
     .replace(SPOKEN_WORD, (word) => {
       const sounds = phonemes.get(word.toLowerCase());
-      return sounds ? `<phoneme ph="${forEngine(sounds)}">${word}</phoneme>` : word;
+      const plain = unaccented(word);
+      return sounds ? `<phoneme ph="${forEngine(sounds)}">${plain}</phoneme>` : plain;
     })
     // After a tag, the engine drops a comma's pause.
     .replace(/(?<=<\/phoneme>)[,;:]/g, '<break strength="medium"/>');

@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
@@ -18,7 +18,8 @@ export async function runTool(tool: keyof typeof DEBIAN_PACKAGES, args: (string 
   try {
     return (await promisify(execFile)(tool, args.map(String))).stdout;
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    const { code, stderr, message } = error as ExecFileException;
+    if (code !== 'ENOENT') throw new Error(`${tool} failed: ${stderr || message}`);
     throw new Error(
       `${tool} is not installed; on Debian, run "apt install ${DEBIAN_PACKAGES[tool]}"`,
     );
