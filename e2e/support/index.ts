@@ -14,7 +14,7 @@ export const test = base.extend<{
   watch: (page) => App;
 }>({
   /** Fails the test if a page logs an error or a warning. */
-  async watch({}, provide) {
+  async watch({ browserName }, provide) {
     const complaints = [];
     await provide((page) => {
       page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
@@ -26,7 +26,7 @@ export const test = base.extend<{
       });
       return new App(page);
     });
-    expect(complaints).toEqual([]);
+    expect(complaints, `The console of ${browserName}`).toEqual([]);
   },
 
   app: ({ page, watch }, provide) => provide(watch(page)),
