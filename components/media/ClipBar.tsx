@@ -7,6 +7,7 @@ import type { MediaPath } from '@/domain/content';
 import { isSounding, type Player } from '@/domain/playback';
 import { AUDIO_SPEEDS } from '@/domain/preferences';
 import { clockText, useText } from '@/locales/useText';
+import { AudioUnavailable } from './AudioUnavailable';
 
 const SKIP_BACK_SECONDS = 5;
 
@@ -19,9 +20,9 @@ function FailedBar({ onRetry }: { onRetry(): void }) {
   return (
     <Bar>
       <IconTile icon="volume-mute" color="orange" />
-      <Text role="alert" variant="strong" color="wrong" fill>
-        {t('media.noAudio')}
-      </Text>
+      <Column fill>
+        <AudioUnavailable />
+      </Column>
       <Button variant="link" label={t('common.retry')} onPress={onRetry} />
     </Bar>
   );

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Column, IconButton, Row, Text } from '@/components/ui';
+import { Column, IconButton, Row } from '@/components/ui';
 import type { MediaPath } from '@/domain/content';
 import { isSounding, type Player } from '@/domain/playback';
 import { useText } from '@/locales/useText';
+import { AudioUnavailable } from './AudioUnavailable';
 
 interface Props {
   path: MediaPath;
@@ -22,11 +23,7 @@ export function Spoken({ path, name, player, large, children }: Props) {
     <Row gap="md">
       <Column gap="none" fill>
         {children}
-        {current && player.phase === 'failed' && (
-          <Text role="alert" variant="label" color="wrong">
-            {t('media.noAudio')}
-          </Text>
-        )}
+        {current && player.phase === 'failed' && <AudioUnavailable />}
       </Column>
       <IconButton
         large={large}

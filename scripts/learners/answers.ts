@@ -70,3 +70,12 @@ export function answersTo(
       );
   }
 }
+
+/** The lesson or the words that unlock a quiz. */
+export function leadUpTo({ kind, refId = '' }: Work, answers: { itemId: string }[]) {
+  if (kind === 'theory') return [{ type: 'lessonRead', subtopicId: refId } as const];
+  const words = kind === 'mid' || kind === 'end' ? answers : [];
+  return words.map(
+    ({ itemId }) => ({ type: 'wordViewed', topicId: refId, wordId: itemId }) as const,
+  );
+}

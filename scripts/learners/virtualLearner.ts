@@ -73,13 +73,11 @@ export class VirtualLearner implements Learner {
   }
 
   study(work: Work & { minutes?: number }, isRight = FLAWLESS) {
-    const { kind, refId, minutes = 1 } = work;
+    const { kind, minutes = 1 } = work;
     const answers = answersTo(work, this, this.server.library, isRight);
-    const viewed = kind === 'mid' || kind === 'end' ? answers : [];
     const run = { type: 'answer', activity: kind, runId: randomUUID(), assisted: false };
     return this.spend(minutes, [
-      ...(kind === 'theory' ? [{ type: 'lessonRead', subtopicId: refId }] : []),
-      ...viewed.map(({ itemId }) => ({ type: 'wordViewed', topicId: refId, wordId: itemId })),
+      ...leadUpTo(work, answers),
       ...answers.map((answer) => ({ ...run, ...answer })),
     ]);
   }

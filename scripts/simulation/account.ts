@@ -3,11 +3,11 @@ import { isOffered, type QuestionGroup } from '../../domain/content';
 import type { Choice, RunActivity, StudyEvent } from '../../domain/events';
 import type { LearnerDraft } from '../../domain/learner';
 import type { Answers } from '../../domain/paper';
-import { MID_QUIZ_WORDS } from '../../domain/progress';
 import { applyEvents } from '../../domain/reducer';
 import { newLearner, type Zone } from '../../domain/state';
 import { applyResult, markPaper, resultOf } from '../../domain/submission';
 import type { Library } from '../../functions/src/library';
+import { answersTo, contentIn, leadUpTo } from '../learners/answers';
 
 export type Answerer = (groups: QuestionGroup[]) => Answers;
 
@@ -19,13 +19,6 @@ const UTC: Zone = {
   offsets: [{ from: 0, minutes: 0 }],
   knownUntil: Infinity,
 };
-const CONTENT_KINDS = {
-  set: 'set',
-  mid: 'vocab',
-  end: 'vocab',
-  theory: 'subtopic',
-  practice: 'subtopic',
-} as const;
 
 export type Account = ReturnType<typeof openAccount>;
 
@@ -69,27 +62,17 @@ export function openAccount(library: Library) {
 
     /** Words and grammar are answered rightly: they open the checkpoint but feed no score. */
     study(activity: RunActivity, id: string, answer: Answerer) {
-      const content = library.find({ kind: CONTENT_KINDS[activity], id });
-      if (!content) throw new Error(`The plan names "${id}", which is not in the course.`);
-      if ('groups' in content) {
-        sendRun(activity, Object.entries(answer(content.groups.filter(isOffered))));
-      } else if ('words' in content) {
-        const words = activity === 'mid' ? content.words.slice(0, MID_QUIZ_WORDS) : content.words;
-        for (const word of words) {
-          send({ id: newId(), at: NOW, type: 'wordViewed', topicId: id, wordId: word.id });
-        }
-        sendRun(
-          activity,
-          words.map((word) => [word.id, word.id]),
-        );
-      } else if ('lesson' in content) {
-        const questions = activity === 'theory' ? content.theory : content.practice;
-        send({ id: newId(), at: NOW, type: 'lessonRead', subtopicId: id });
-        sendRun(
-          activity,
-          questions.map((question) => [question.id, question.answerIndex]),
-        );
+      if (activity === 'set') {
+        const groups = contentIn(library, 'set', id).groups.filter(isOffered);
+        return sendRun(activity, Object.entries(answer(groups)));
       }
+      const work = { kind: activity, refId: id };
+      const answers = answersTo(work, learner, library, () => true);
+      for (const action of leadUpTo(work, answers)) send({ ...action, id: newId(), at: NOW });
+      sendRun(
+        activity,
+        answers.map(({ itemId, choice }) => [itemId, choice]),
+      );
     },
 
     sit(kind: 'placement' | 'checkpoint', answer: Answerer) {
