@@ -17,7 +17,7 @@ import { activeMilestone } from '@/domain/roadmap';
 import type { LearnerState } from '@/domain/state';
 import { handleRequest } from '@/functions/src/api';
 import type { Server } from '@/functions/src/server';
-import { ability, answersTo, optionFor, type Ability, type Work } from './answers';
+import { ability, answersTo, leadUpTo, optionFor, type Ability, type Work } from './answers';
 
 const FLAWLESS = ability(1);
 
