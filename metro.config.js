@@ -9,12 +9,19 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-// The HTML renderer imports all 331 of Ramda's modules for the sake of one.
-config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    context,
-    name === 'ramda' ? require.resolve('./scripts/ramda-subset') : name,
-    platform,
-  );
+// A module runs when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  // The HTML renderer imports all of Ramda for the sake of one function.
+  if (name === 'ramda') {
+    return { type: 'sourceFile', filePath: require.resolve('./scripts/ramda-subset') };
+  }
+  // Metro takes an inlined re-export for a `require`, and would bundle a second React Query.
+  const isESMImport = context.isESMImport || name.startsWith('@tanstack/');
+  return context.resolveRequest({ ...context, isESMImport }, name, platform);
+};
 
 module.exports = config;
