@@ -136,7 +136,9 @@ test('two tabs on one test give one result with the answers of both, though a re
   await page.getByRole('dialog').getByRole('button', { name: 'Submit' }).dblclick();
   await expect(app.heading('Your test is saved')).toBeVisible();
   await page.unrouteAll({ behavior: 'wait' });
-  await app.tap('Try again');
+  // The app may have retried by itself already, so the button cannot be counted on.
+  await page.reload();
+  await expect(app.score).toBeVisible();
   await tab.submitTest();
   for (const each of [app, tab]) await expect(each.text('2/2 · 100%')).toBeVisible();
   await learner.reload();
